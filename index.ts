@@ -1,0 +1,8 @@
+// First, because uuid needs it on Hermes.
+import 'react-native-get-random-values';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+
+registerRootComponent(App);

@@ -1,0 +1,11 @@
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { loadAsync } from 'expo-font';
+
+export const FONT = { medium: 'Inter_500Medium', semiBold: 'Inter_600SemiBold', bold: 'Inter_700Bold' };
+
+export function loadFonts(): Promise<void> {
+  return loadAsync({ Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...MaterialCommunityIcons.font });
+}

@@ -1,0 +1,32 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useSettings } from '@/services/settings';
+
+import { MAX_FONT_SCALE } from './Label';
+
+const DRAWER_BELOW_WIDTH = 600;
+
+export interface Layout {
+  width: number;
+  height: number;
+  /** Side panels are drawers. */
+  isNarrow: boolean;
+  isMirrored: boolean;
+  /** The direction of a row whose first child is the side panel. */
+  rowDirection: 'row' | 'row-reverse';
+  /** How much larger than normal the text is. */
+  textScale: number;
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const isMirrored = useSettings((settings) => settings.mirrorLayout);
+  return {
+    width,
+    height,
+    isNarrow: width < DRAWER_BELOW_WIDTH,
+    isMirrored,
+    rowDirection: isMirrored ? 'row-reverse' : 'row',
+    textScale: Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE),
+  };
+}

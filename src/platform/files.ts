@@ -1,0 +1,3 @@
+import type { FileStore } from './fileStore';
+
+export declare const files: FileStore;

@@ -1,0 +1,111 @@
+import type { View } from 'react-native';
+
+import type { KeyHandler } from './keyPress';
+
+const FOCUSABLE = 'input, textarea, [tabindex="0"]:not([aria-disabled="true"])';
+
+/** On the web a view's ref is its element. */
+function elementOf(view: View | null | undefined): HTMLElement | null {
+  return view as unknown as HTMLElement | null;
+}
+
+export function listenToKeys(handler: KeyHandler, view?: View | null): () => void {
+  const listeners = new AbortController();
+  (elementOf(view) ?? document.documentElement).addEventListener(
+    'keydown',
+    (event) => {
+      const typing = event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement;
+      const press = {
+        key: event.key,
+        command: event.ctrlKey || event.metaKey,
+        shift: event.shiftKey,
+        typing,
+      };
+      if (event.isComposing || !handler(press)) return;
+      event.preventDefault();
+      event.stopImmediatePropagation();
+    },
+    // Text fields stop their keys from bubbling.
+    { capture: true, signal: listeners.signal },
+  );
+  return () => listeners.abort();
+}
+
+export function listenToBack(_handler: () => boolean): () => void {
+  return () => undefined;
+}
+
+export function focusView(view: View | null): void {
+  elementOf(view)?.focus({ preventScroll: true });
+}
+
+/** The element that had the focus before the current run of overlays. */
+let focusBeforeOverlay: Element | null = null;
+document.addEventListener('focusin', ({ target }) => {
+  if (target instanceof Element && !target.closest('[data-overlay]')) focusBeforeOverlay = target;
+});
+
+export function holdFocus(view: View | null): () => void {
+  const element = elementOf(view);
+  if (!element) return () => undefined;
+  element.dataset.overlay = '';
+  const opener = focusBeforeOverlay;
+  const stops = (): HTMLElement[] => [...element.querySelectorAll<HTMLElement>(FOCUSABLE)];
+  if (!element.contains(document.activeElement)) stops()[0]?.focus();
+  const stopListening = listenToKeys(({ key, shift }) => {
+    const inMenu = element.querySelector('[role="menu"]') !== null;
+    const step = { Tab: shift ? -1 : 1, ArrowDown: Number(inMenu), ArrowUp: -Number(inMenu) }[key];
+    if (!step) return false;
+    const all = stops();
+    all.at((all.indexOf(document.activeElement as HTMLElement) + step) % all.length)?.focus();
+    return true;
+  }, view);
+  return () => {
+    stopListening();
+    // Later, because the next overlay may be taking the focus, and the page is inert until this one has gone.
+    setTimeout(() => {
+      if (document.activeElement === document.body && opener instanceof HTMLElement)
+        opener.focus({ preventScroll: true });
+    });
+  };
+}
+
+/** Toasts are live regions, which the browser reads out by itself. */
+export function announce(_message: string): void {}
+
+export function guardDrag(view: View | null, isDragging: () => boolean): () => void {
+  const surface = elementOf(view);
+  if (!surface) return () => undefined;
+  const listeners = new AbortController();
+  const options = { capture: true, passive: false, signal: listeners.signal };
+  let hasDragged = false;
+  const preventWhileDragging = (event: Event): void => {
+    if (isDragging() && event.cancelable) event.preventDefault();
+  };
+  const follow = (event: PointerEvent): void => {
+    if (!isDragging()) return;
+    hasDragged = true;
+    if (event.type === 'pointermove') surface.setPointerCapture(event.pointerId);
+  };
+
+  surface.addEventListener('pointerdown', () => (hasDragged = false), options);
+  // A row that scrolls away leaves the document, and takes along the pointer capture and the touch's events.
+  surface.addEventListener('pointermove', follow, options);
+  surface.addEventListener('pointerup', follow, options);
+  surface.addEventListener(
+    'touchstart',
+    ({ target }) => target?.addEventListener('touchmove', preventWhileDragging, options),
+    options,
+  );
+  surface.addEventListener('touchmove', preventWhileDragging, options);
+  surface.addEventListener('contextmenu', preventWhileDragging, options);
+  surface.addEventListener('dragstart', (event) => event.preventDefault(), options);
+  surface.addEventListener(
+    'click',
+    (event) => {
+      if (hasDragged && event.detail > 0) event.stopPropagation();
+    },
+    options,
+  );
+  return () => listeners.abort();
+}
