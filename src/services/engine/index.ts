@@ -1,0 +1,61 @@
+import { toByteArray } from 'base64-js';
+import { create } from 'zustand';
+
+import type { PageGeometry } from '@/domain/pageGeometry';
+import type { CallOptions, PageSource, PdfSummary, RenderRequest, TextRun } from '@/engine/protocol';
+import { files } from '@/platform/files';
+
+import { EngineConnection } from './connection';
+
+export type { PageSource, Priority, RenderRequest } from '@/engine/protocol';
+
+/** The page that the host keeps loaded. There is none until the first call, nor after a death until the next. */
+export const useEngine = create<{ connection: EngineConnection | null }>(() => ({ connection: null }));
+
+let starts = 0;
+
+function engine(): EngineConnection {
+  const running = useEngine.getState().connection;
+  if (running) return running;
+  const connection = new EngineConnection(++starts, files, () => useEngine.setState({ connection: null }));
+  useEngine.setState({ connection });
+  return connection;
+}
+
+/** Throws a Refusal with the reason when the file needs a password or is damaged. The file is not kept open. */
+export function inspectPdf(path: string): Promise<PdfSummary> {
+  return engine().call('inspect', { path });
+}
+
+/** The first page as a JPEG. The file is not kept open. */
+export async function renderThumbnail(
+  path: string,
+  longSidePixels: number,
+  signal: AbortSignal,
+): Promise<Uint8Array> {
+  const input = { path, longSide: longSidePixels };
+  return toByteArray(
+    (await engine().call('renderThumbnail', input, { signal, priority: 'background' })).jpeg,
+  );
+}
+
+export function measurePage(page: PageSource, options?: Partial<CallOptions>): Promise<PageGeometry> {
+  return engine().call('measurePage', page, options);
+}
+
+/** A page or one tile of it, as an address that an image view can show. */
+export async function renderPage(request: RenderRequest, options?: Partial<CallOptions>): Promise<string> {
+  return `data:image/jpeg;base64,${(await engine().call('renderPage', request, options)).jpeg}`;
+}
+
+export function extractText(page: PageSource, options?: Partial<CallOptions>): Promise<TextRun[]> {
+  return engine().call('extractText', page, options);
+}
+
+/** Frees what the calls on a file's pages have kept. An engine that dies meanwhile has freed it too. */
+export function closePdf(path: string): void {
+  useEngine
+    .getState()
+    .connection?.call('close', { path })
+    .catch(() => undefined);
+}
