@@ -1,5 +1,12 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const shared = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  // The ZIP writer ships only as ES modules, which Jest must be led to and compile.
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@zip\\.js/zip\\.js/(.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
+  },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => `${pattern}(?!@zip\\.js/)`),
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/build'],
 };
 
