@@ -1,0 +1,18 @@
+import { clearConvertedImages } from '@/platform/images';
+import { clearPickedFiles } from '@/platform/picker';
+import { clearExports } from '@/platform/share';
+
+import { getLibrary } from './library';
+import { recoverDocuments } from './recoverDocuments';
+
+async function clearLeftovers(): Promise<void> {
+  clearPickedFiles();
+  clearConvertedImages();
+  await clearExports();
+}
+
+/** Runs once after start-up: removes temporary copies, and brings back the files of a lost database. */
+export async function tidyTransfers(): Promise<void> {
+  // A leftover that will not go is tried again at the next start.
+  await Promise.all([clearLeftovers().catch(() => undefined), recoverDocuments(getLibrary())]);
+}
