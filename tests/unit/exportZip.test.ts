@@ -85,7 +85,7 @@ test('more than 65,535 entries are all counted', async () => {
   expect(runUnzip('-p', path, 'last.pdf')).toBe('\x07\x07\x07');
 }, 300_000);
 
-// It takes minutes, so it runs on request.
+// It checksums 4 GB twice, so it runs on request.
 (process.env.LARGE_TESTS ? test : test.skip)(
   'entries past 4 GB are whole',
   async () => {
