@@ -20,8 +20,17 @@ export interface PreparedExport {
   missing: string[];
 }
 
+let leftoversCleared: Promise<void> | undefined;
+
+/** Removes the last run's exports: once, and before this run makes any, so that none is taken from its receiver. */
+export function clearLeftoverExports(): Promise<void> {
+  leftoversCleared ??= clearExports().catch(() => undefined);
+  return leftoversCleared;
+}
+
 /** Earlier exports are kept a while for their receivers, but never stand in the way of a new one. */
 async function makeRoom(library: Library, bytes: number): Promise<void> {
+  await clearLeftoverExports();
   try {
     await library.requireSpace(bytes);
   } catch {

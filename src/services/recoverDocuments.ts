@@ -1,23 +1,30 @@
 import { detectFileType, HEAD_BYTES, importedName } from '@/domain/fileType';
-import { ROOT_ID, TRASH_ID } from '@/domain/items';
-import { writeFile } from '@/platform/fileStore';
+import { ROOT_ID } from '@/domain/items';
+import { type FileStore, writeFile } from '@/platform/fileStore';
 
 import { inspectPdf } from './engine';
 import type { Library } from './library';
+import { readAll } from './library/reads';
 
 const FOLDER_NAME = 'Recovered';
 /** Lists the files to bring back for as long as the work lasts, so that the next start can finish it. */
 const WORK_LIST = 'recovery/paths.txt';
 const UNKNOWN_PAGES = { pageCount: null, isProtected: false };
 
-async function pathsToRecover({ files, wasCreated }: Library): Promise<string[]> {
-  if (wasCreated) {
-    const paths = await files.list('documents');
-    if (paths.length > 0) await writeFile(files, WORK_LIST, new TextEncoder().encode(paths.join('\n')));
-    return paths;
-  }
+async function readWorkList(files: FileStore): Promise<string[]> {
   const size = await files.sizeOf(WORK_LIST);
   return size === null ? [] : new TextDecoder().decode(await files.read(WORK_LIST, 0, size)).split('\n');
+}
+
+/** The files of documents, and those being written or deleted, as by an import that has already begun. */
+function readClaimedPaths(library: Library): Promise<Set<string>> {
+  return library.read(
+    async (database) =>
+      new Set([
+        ...(await readAll<string>(database, 'file_path', 'documents')),
+        ...(await readAll<string>(database, 'path', 'loose_files')),
+      ]),
+  );
 }
 
 /** A file that cannot be read becomes a document too, so that it can be exported. */
@@ -33,13 +40,16 @@ async function adopt(library: Library, path: string, stem: string): Promise<void
 
 /** Brings the files of a lost database back into one folder. Their names were only in the database. */
 export async function recoverDocuments(library: Library): Promise<void> {
-  const paths = await pathsToRecover(library);
-  if (paths.length === 0) return;
-  const known = await library.documentsIn([ROOT_ID, TRASH_ID].flatMap((id) => library.tree.subtreeIds(id)));
-  const knownPaths = new Set(known.map(({ filePath }) => filePath));
+  const { files, wasCreated } = library;
+  const candidates = await (wasCreated ? files.list('documents') : readWorkList(files));
+  if (candidates.length === 0) return;
+  const claimed = await readClaimedPaths(library);
+  const paths = candidates.filter((path) => !claimed.has(path));
+  if (wasCreated && paths.length > 0)
+    await writeFile(files, WORK_LIST, new TextEncoder().encode(paths.join('\n')));
+  const doneCount = wasCreated ? 0 : candidates.length - paths.length;
   for (const [index, path] of paths.entries()) {
-    if (!knownPaths.has(path) && (await library.files.sizeOf(path)))
-      await adopt(library, path, `${FOLDER_NAME} ${index + 1}`);
+    if (await files.sizeOf(path)) await adopt(library, path, `${FOLDER_NAME} ${doneCount + index + 1}`);
   }
-  await library.files.remove(WORK_LIST);
+  await files.remove(WORK_LIST);
 }

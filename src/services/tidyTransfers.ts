@@ -1,14 +1,14 @@
 import { clearConvertedImages } from '@/platform/images';
 import { clearPickedFiles } from '@/platform/picker';
-import { clearExports } from '@/platform/share';
 
+import { clearLeftoverExports } from './exportItems';
 import { getLibrary } from './library';
 import { recoverDocuments } from './recoverDocuments';
 
 async function clearLeftovers(): Promise<void> {
   clearPickedFiles();
   clearConvertedImages();
-  await clearExports();
+  await clearLeftoverExports();
 }
 
 /** Runs once after start-up: removes temporary copies, and brings back the files of a lost database. */

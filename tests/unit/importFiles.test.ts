@@ -162,6 +162,15 @@ describe('a lost database', () => {
     } while (home.faults.fired);
   });
 
+  test('does not claim the file of an import that is under way on a first start', async () => {
+    inspectPdf.mockImplementationOnce(async () => {
+      await recoverDocuments(home.library);
+      return { pageCount: 1, isProtected: false };
+    });
+    await run([picked('a.pdf', PDF)]);
+    expect(await home.paths()).toEqual(['a.pdf']);
+  });
+
   test('is not suspected on a first or an ordinary start', async () => {
     await recoverDocuments(home.library);
     await home.library.move([await home.document('a.pdf')], TRASH_ID);
