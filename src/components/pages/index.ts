@@ -1,0 +1,2 @@
+export { PageCanvas } from './PageCanvas';
+export type * from './types';

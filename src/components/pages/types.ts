@@ -1,0 +1,54 @@
+import type { ComponentType, Ref } from 'react';
+
+import type { Fit } from '@/domain/camera';
+import type { StrokePhase } from '@/domain/fingers';
+import type { PageGeometry, Point, Rect, Rotation } from '@/domain/pageGeometry';
+import type { PageSource } from '@/services/engine';
+
+export interface CanvasPage {
+  /** Stays the same when the page moves or turns. */
+  id: string;
+  /** A page of a stored file, or the geometry of a blank one. */
+  source: PageSource | { blank: PageGeometry };
+  /** Added to the source's own rotation. */
+  rotation: Rotation;
+}
+
+/** An overlay fills a view of `viewSize(geometry, scale)`, and `pageToView(geometry, scale)` maps into it. */
+export interface PageOverlayProps {
+  page: CanvasPage;
+  /** With the extra rotation included. */
+  geometry: PageGeometry;
+  scale: number;
+  /** The part of that view on or near the screen. Draw no more: a whole page at 400% is past a tablet's bitmap limit. */
+  visible: Rect;
+}
+
+/** A step of one finger's stroke. `point` is in the page space of the page where it began, and may leave that page. */
+export interface ToolEvent {
+  phase: StrokePhase;
+  page: CanvasPage;
+  point: Point;
+}
+
+export interface CanvasPosition {
+  pageIndex: number;
+  zoom: number;
+}
+
+export interface PageCanvasHandle {
+  stepZoom(direction: 1 | -1): void;
+  fit(fit: Fit): void;
+  /** Shows the top of the page, or centres a rectangle of its page space. */
+  scrollTo(pageId: string, rect?: Rect): Promise<void>;
+}
+
+export interface PageCanvasProps {
+  ref?: Ref<PageCanvasHandle>;
+  /** At least one. */
+  pages: readonly CanvasPage[];
+  Overlay?: ComponentType<PageOverlayProps>;
+  /** While this is given, one finger belongs to it. Two fingers still scroll and zoom. */
+  onTool?(event: ToolEvent): void;
+  onPosition?(position: CanvasPosition): void;
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+
+import { Cancelled, messageOf } from '@/domain/errors';
+import { type PageGeometry, rotated, type Size, viewSize } from '@/domain/pageGeometry';
+import { measurePage } from '@/services/engine';
+
+import type { CanvasPage } from './types';
+
+const A4: Size = { width: 595, height: 842 };
+
+type Measure = { geometry: PageGeometry; failure?: never } | { geometry?: never; failure: string };
+
+/** What is known of the pages' geometry. A page is measured only when it comes near the screen. */
+export interface Measures {
+  /** With the page's extra rotation. Undefined until the page has been measured or has failed. */
+  of(page: CanvasPage): Measure | undefined;
+  /** A page that has not been measured is taken to be like the first that was. */
+  sizeOf(page: CanvasPage): Size;
+  /** Never rejects: a failure is recorded as the page's measure. */
+  take(page: CanvasPage, signal?: AbortSignal): Promise<void>;
+  forgetFailures(): void;
+}
+
+function keyOf({ source }: CanvasPage): string {
+  return 'blank' in source ? '' : `${source.pageIndex} ${source.path}`;
+}
+
+export function useMeasures(): Measures {
+  const [known, setKnown] = useState<ReadonlyMap<string, Measure>>(new Map());
+  const [usualSize, setUsualSize] = useState<Size | null>(null);
+
+  const of = (page: CanvasPage): Measure | undefined => {
+    const measure = 'blank' in page.source ? { geometry: page.source.blank } : known.get(keyOf(page));
+    return measure?.geometry ? { geometry: rotated(measure.geometry, page.rotation) } : measure;
+  };
+  const record = (page: CanvasPage, measure: Measure): void =>
+    setKnown((before) => new Map(before).set(keyOf(page), measure));
+
+  return {
+    of,
+    sizeOf(page) {
+      const geometry = of(page)?.geometry;
+      return geometry ? viewSize(geometry) : (usualSize ?? A4);
+    },
+    async take(page, signal) {
+      if ('blank' in page.source || of(page)) return;
+      await measurePage(page.source, { signal }).then(
+        (geometry) => {
+          record(page, { geometry });
+          setUsualSize((size) => size ?? viewSize(geometry));
+        },
+        (error) => {
+          if (!(error instanceof Cancelled)) record(page, { failure: messageOf(error) });
+        },
+      );
+    },
+    forgetFailures: () =>
+      setKnown((before) => new Map([...before].filter(([, measure]) => measure.geometry))),
+  };
+}
