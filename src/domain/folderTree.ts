@@ -29,6 +29,11 @@ export class FolderTree {
     return new FolderTree(new Map()).with(folders, []);
   }
 
+  /** A tree with an index of its own, whose changes leave this one as it is. */
+  copy(): FolderTree {
+    return new FolderTree(new Map(this.nodes));
+  }
+
   find(id: string): FolderNode | undefined {
     return this.nodes.get(id);
   }
@@ -176,7 +181,7 @@ export function strandedFolders(folders: readonly Folder[]): Folder[] {
     for (let folder = start; !walkThatReached.has(folder.id);) {
       walkThatReached.set(folder.id, walk);
       const parent = byId.get(folder.parentId);
-      if (!parent || walkThatReached.get(parent.id) === walk) stranded.push(folder);
+      if (!parent || walkThatReached.get(parent.id) === walk) stranded.push(parent ?? folder);
       else folder = parent;
     }
   });

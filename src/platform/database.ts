@@ -10,7 +10,18 @@ export interface Database {
   query<Row>(sql: string, values?: readonly SqlValue[]): Promise<Row[]>;
 }
 
+let opened: Database | undefined;
+
+/**
+ * Opens the connection once, however often start-up is retried. A second handle would share the native
+ * connection, and Android closes that as soon as either handle is garbage collected.
+ */
 export async function openDatabase(): Promise<Database> {
+  opened ??= await connect();
+  return opened;
+}
+
+async function connect(): Promise<Database> {
   const connection = await openDatabaseAsync('library.db');
   // Preparing and finalising each cost a trip to another thread, so statements are kept.
   const statements = new Map<string, SQLiteStatement>();

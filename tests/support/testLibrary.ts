@@ -1,4 +1,4 @@
-import { ROOT_ID } from '@/domain/items';
+import { ROOT_ID, TRASH_ID } from '@/domain/items';
 import { writeFile } from '@/platform/fileStore';
 import { Library } from '@/services/library/Library';
 
@@ -67,6 +67,17 @@ export class TestLibrary {
         return { pageCount: kind === 'pdf' ? 1 : null, isProtected: false };
       },
     );
+  }
+
+  /** The names of the entries in Trash, sorted. */
+  async trash() {
+    const folders = this.library.tree.childrenOf(TRASH_ID);
+    return [...folders, ...(await this.library.documentsIn([TRASH_ID]))].map(({ name }) => name).sort();
+  }
+
+  /** The stored files of documents, sorted. */
+  documentFiles() {
+    return [...this.files.contents.keys()].filter((path) => path.startsWith('documents/')).sort();
   }
 
   /** Every path under a folder, sorted; folders end in "/". */

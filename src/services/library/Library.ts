@@ -6,8 +6,6 @@ import {
   type DocumentFile,
   type Folder,
   type FolderColor,
-  isFolder,
-  type Item,
   type ItemRef,
   type LibraryDocument,
   TRASH_ID,
@@ -22,7 +20,7 @@ import {
 } from '@/domain/placement';
 import { planRename, requireFreeNames } from '@/domain/rename';
 import type { Task } from '@/domain/task';
-import { nextToRestore, planRestore, purgeCutoff, requireTrashEntries } from '@/domain/trash';
+import { purgeCutoff } from '@/domain/trash';
 import { planUndo } from '@/domain/undo';
 import type { Database } from '@/platform/database';
 
@@ -30,8 +28,10 @@ import { duplicateItem } from './duplicate';
 import { type Facilities, LibraryStorage } from './LibraryStorage';
 import { freeNameIn, namesAtDestinations, relocateUnderFreeNames } from './naming';
 import { newDocumentPaths } from './paths';
+import { purgeEntries } from './purge';
 import { readAll, readDocuments, readDocumentsWhere, readExistingItems, readItem, readItems } from './reads';
 import { readRepairedTree, rescueStrandedDocuments } from './repair';
+import { restoreEntries } from './restore';
 import { prepareDatabase } from './schema';
 import type { Transaction } from './Transaction';
 
@@ -64,7 +64,7 @@ export class Library extends LibraryStorage {
     await this.deleteLooseFiles(this.leftoverPaths);
     await this.purgeDeletedBefore(purgeCutoff(this.now()));
     await rescueStrandedDocuments(this);
-    await this.restoreBallast();
+    await this.read(() => this.restoreBallast());
   }
 
   async document(id: string): Promise<LibraryDocument> {
@@ -135,20 +135,15 @@ export class Library extends LibraryStorage {
   }
 
   /** Works on a full disk too, so that an entry can be saved before Trash is emptied. */
-  async restore(refs: readonly ItemRef[]): Promise<Relocation[]> {
-    const { restored, later } = await this.changeEvenIfFull(async (transaction) => {
-      const entries = await readItems(transaction.database, this.tree, refs);
-      requireTrashEntries(entries);
-      const next = nextToRestore(this.tree, entries);
-      const { newFolders, relocations } = planRestore(this.tree, next.now, uuid);
-      await transaction.addFolders(newFolders);
-      return { restored: await relocateUnderFreeNames(transaction, relocations), later: next.later };
-    });
-    return later.length === 0 ? restored : restored.concat(await this.restore(later));
+  restore(refs: readonly ItemRef[]): Promise<Relocation[]> {
+    return this.changeEvenIfFull(async (transaction) =>
+      restoreEntries(transaction, this.tree, await readItems(transaction.database, this.tree, refs)),
+    );
   }
 
+  /** An entry that is gone already is no error. */
   purge(refs: readonly ItemRef[]): Promise<void> {
-    return this.purgeEntries((database) => readItems(database, this.tree, refs));
+    return purgeEntries(this, (database) => readExistingItems(database, this.tree, refs));
   }
 
   emptyTrash(): Promise<void> {
@@ -209,26 +204,9 @@ export class Library extends LibraryStorage {
   }
 
   private purgeDeletedBefore(time: number): Promise<void> {
-    return this.purgeEntries(async (database) => [
+    return purgeEntries(this, async (database) => [
       ...this.tree.childrenOf(TRASH_ID).filter(({ deletedAt }) => deletedAt !== null && deletedAt < time),
       ...(await readDocuments(database, 'documents WHERE deleted_at < ?', [time])),
     ]);
-  }
-
-  private async purgeEntries(choose: (database: Database) => Promise<Item[]>): Promise<void> {
-    const paths = await this.changeEvenIfFull(async (transaction) => {
-      const entries = await choose(transaction.database);
-      if (entries.length === 0) return null;
-      requireTrashEntries(entries);
-      const folderIds = entries.filter(isFolder).flatMap(({ id }) => this.tree.subtreeIds(id));
-      return transaction.remove(
-        folderIds,
-        entries.filter((entry) => entry.kind !== 'folder'),
-      );
-    });
-    if (!paths) return;
-    await this.deleteLooseFiles(paths);
-    // The log still holds the purged names. If it cannot be emptied now, later writes overwrite it.
-    await this.read((database) => database.execute('PRAGMA wal_checkpoint(TRUNCATE)')).catch(() => undefined);
   }
 }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { Refusal } from '@/domain/errors';
+import { Cancelled, messageOf, Refusal } from '@/domain/errors';
 import type { FolderTree } from '@/domain/folderTree';
 import { MEGABYTE } from '@/domain/format';
 import type { Database } from '@/platform/database';
@@ -13,6 +13,12 @@ import { Transaction } from './Transaction';
 const SPARE_BYTES = 10 * MEGABYTE;
 /** Even a delete has to write to the database's log. This file gives way to it on a full disk. */
 const BALLAST = { path: 'reserve/ballast', bytes: 4 * MEGABYTE };
+
+export class NotEnoughStorage extends Refusal {
+  constructor() {
+    super('Not enough storage');
+  }
+}
 
 export interface Facilities {
   database: Database;
@@ -28,6 +34,7 @@ export class LibraryStorage {
   readonly state: StoreApi<{ tree: FolderTree }>;
   private readonly database: Database;
   private lastTurn: Promise<unknown> = Promise.resolve();
+  private isBallastSpent = false;
 
   constructor({ database, files, now }: Facilities, tree: FolderTree) {
     this.database = database;
@@ -51,6 +58,7 @@ export class LibraryStorage {
   change<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     return this.read(async () => {
       await this.requireSpace(0);
+      await this.replaceSpentBallast();
       return this.commit(work).catch((error: unknown) => this.explain(error));
     });
   }
@@ -59,15 +67,16 @@ export class LibraryStorage {
   changeEvenIfFull<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     return this.read(() =>
       this.commit(work).catch(async (error: unknown) => {
-        if (error instanceof Refusal || (await this.hasSpace(0))) throw error;
+        if (!(await this.isLackOfSpace(error))) throw error;
         await this.files.remove(BALLAST.path);
-        return this.commit(work);
+        this.isBallastSpent = true;
+        return this.commit(work).catch((again: unknown) => this.explain(again));
       }),
     );
   }
 
   async requireSpace(estimatedBytes: number): Promise<void> {
-    if (!(await this.hasSpace(estimatedBytes))) throw new Refusal('Not enough storage');
+    if (!(await this.hasSpace(estimatedBytes))) throw new NotEnoughStorage();
   }
 
   /**
@@ -113,6 +122,12 @@ export class LibraryStorage {
       return;
     await this.files.remove(BALLAST.path);
     await writeFile(this.files, BALLAST.path, new Uint8Array(BALLAST.bytes));
+    this.isBallastSpent = false;
+  }
+
+  /** The disk can fill up again long before the next start. A failure here leaves it for the next change. */
+  async replaceSpentBallast(): Promise<void> {
+    if (this.isBallastSpent) await this.restoreBallast().catch(() => undefined);
   }
 
   private async hasSpace(estimatedBytes: number): Promise<boolean> {
@@ -121,8 +136,13 @@ export class LibraryStorage {
 
   /** A write that fails on a disk that has filled up meanwhile gets the same message as one that was refused. */
   private async explain(error: unknown): Promise<never> {
-    if (!(error instanceof Refusal)) await this.requireSpace(0);
-    throw error;
+    throw (await this.isLackOfSpace(error)) ? new NotEnoughStorage() : error;
+  }
+
+  /** SQLite's own word counts too: a large transaction can fail with more than the spare bytes free. */
+  private async isLackOfSpace(error: unknown): Promise<boolean> {
+    if (error instanceof Refusal || error instanceof Cancelled) return false;
+    return messageOf(error).includes('disk is full') || !(await this.hasSpace(0));
   }
 
   private async commit<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {

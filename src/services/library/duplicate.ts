@@ -47,7 +47,10 @@ export async function duplicateItem(
       for (const [index, { original, paths }] of copies.entries()) {
         stopIfCancelled(task.signal);
         task.report(index / copies.length, original.name);
-        await storage.files.copy(original.filePath, paths.filePath);
+        await storage.files.copy(original.filePath, paths.filePath).catch(async (error: unknown) => {
+          if ((await storage.files.sizeOf(original.filePath)) !== null) throw error;
+          throw new Refusal(`"${original.name}" was changed or deleted before it could be copied`);
+        });
       }
       stopIfCancelled(task.signal);
       return storage.change(async (transaction) => {

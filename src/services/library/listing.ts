@@ -49,15 +49,16 @@ function selectDocuments(
   { folderId, order }: ListingQuery,
   key: string,
 ): DocumentSelection {
+  const column = SORT_COLUMNS[order.field];
   if (folderId === TRASH_ID) {
-    const column = order.field === 'date' ? 'deleted_at' : SORT_COLUMNS[order.field];
+    // Both conditions pick the same rows. Each leads to the index that has them in this order.
+    const isByDate = order.field === 'date';
     return {
-      source: 'documents WHERE deleted_at IS NOT NULL AND instr(search_key, ?)',
+      source: `documents WHERE ${isByDate ? 'deleted_at IS NOT NULL' : `parent_id = '${TRASH_ID}'`} AND instr(search_key, ?)`,
       values: [key],
-      sortColumns: [column],
+      sortColumns: [isByDate ? 'deleted_at' : column],
     };
   }
-  const column = SORT_COLUMNS[order.field];
   if (!key) return { source: 'documents WHERE parent_id = ?', values: [folderId], sortColumns: [column] };
 
   const isSmall = tree.node(folderId).totalDocuments < SMALL_SCOPE;

@@ -71,8 +71,8 @@ export async function inTransaction<Result>(
   database: Database,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  await database.execute('BEGIN IMMEDIATE');
   try {
+    await database.execute('BEGIN IMMEDIATE');
     const result = await work();
     await database.execute('COMMIT');
     return result;
@@ -92,8 +92,9 @@ export async function prepareDatabase(database: Database): Promise<{ wasCreated:
   if (version > MIGRATIONS.length) {
     throw new Refusal('This library was saved by a newer version of the app. Update the app to open it.');
   }
+  // On Apple's systems only a full sync orders a checkpoint's writes, so that losing power cannot damage the file.
   await database.execute(
-    `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;
+    `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA checkpoint_fullfsync = ON; PRAGMA foreign_keys = ON;
      PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000`,
   );
   if (version < MIGRATIONS.length) {
