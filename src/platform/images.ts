@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image, type ImageRef } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { v4 as uuid } from 'uuid';
 
 import { deleteIfPresent } from './localFile';
 import { JPEG_QUALITY, type Picture } from './picture';
@@ -8,7 +9,8 @@ import { JPEG_QUALITY, type Picture } from './picture';
 /** Upright, and downsampled while it is decoded. The manipulator's own loader would decode it whole. */
 async function decode(uri: string, longSide: number): Promise<ImageRef> {
   try {
-    return await Image.loadAsync({ uri }, { maxWidth: longSide, maxHeight: longSide });
+    // iOS gives picked files of the same name the same address, which must never find another's pixels.
+    return await Image.loadAsync({ uri, cacheKey: uuid() }, { maxWidth: longSide, maxHeight: longSide });
   } finally {
     // The loader keeps a copy on disk, which would outlive a deleted document.
     await Image.clearDiskCache();
@@ -47,6 +49,7 @@ export async function reencodeImage(
 }
 
 /** Removes what an interrupted conversion left. */
-export function clearConvertedImages(): void {
+export async function clearConvertedImages(): Promise<void> {
   deleteIfPresent(new Directory(Paths.cache, 'ImageManipulator'));
+  await Image.clearDiskCache();
 }

@@ -41,4 +41,4 @@ export async function reencodeImage(
 }
 
 /** The browser converts in memory. */
-export function clearConvertedImages(): void {}
+export async function clearConvertedImages(): Promise<void> {}

@@ -16,7 +16,7 @@ const MAX_FILE_BYTES = 2048 * MEGABYTE;
 /** A 48-megapixel photo keeps every pixel. A larger bitmap would not fit in a tablet's memory. */
 const MAX_CONVERTED_PIXELS = 50e6;
 /** An image is decoded once at this size, to learn whether it can be. */
-const TRIAL_PIXELS = 64;
+const TRIAL_PIXELS = 256;
 const UNREADABLE = "The file couldn't be read whole. Save it on this device, and import it from there";
 
 export interface ImportResult {

@@ -7,8 +7,7 @@ import { recoverDocuments } from './recoverDocuments';
 
 async function clearLeftovers(): Promise<void> {
   clearPickedFiles();
-  clearConvertedImages();
-  await clearLeftoverExports();
+  await Promise.all([clearConvertedImages(), clearLeftoverExports()]);
 }
 
 /** Runs once after start-up: removes temporary copies, and brings back the files of a lost database. */

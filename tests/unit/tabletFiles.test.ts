@@ -103,7 +103,10 @@ test('a converted image is decoded downsampled, and leaves no file or bitmap beh
   Image.loadAsync.mockResolvedValue(decoded);
   ImageManipulator.manipulate.mockReturnValue(context);
   expect(text(await reencodeImage('file:///a.heic', 480, 'jpeg'))).toBe('jpeg');
-  expect(Image.loadAsync).toHaveBeenCalledWith({ uri: 'file:///a.heic' }, { maxWidth: 480, maxHeight: 480 });
+  expect(Image.loadAsync).toHaveBeenCalledWith(
+    { uri: 'file:///a.heic', cacheKey: expect.any(String) },
+    { maxWidth: 480, maxHeight: 480 },
+  );
   expect(ImageManipulator.manipulate).toHaveBeenCalledWith(decoded);
   expect(Image.clearDiskCache).toHaveBeenCalled();
   expect(diskFiles()).toEqual([]);
