@@ -1,12 +1,12 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const shared = {
-  // The ZIP writer ships only as ES modules, which Jest must be led to and compile.
+  // The ZIP writer, and uuid on tablets, come as ES modules, which Jest must be led to and compile.
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@zip\\.js/zip\\.js/(.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
   },
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => `${pattern}(?!@zip\\.js/)`),
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => `${pattern}(?!@zip\\.js/|uuid/)`),
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/build'],
 };
 
