@@ -41,7 +41,6 @@ export function pictureDifference(actual, expected) {
   const sum = (values) => values.reduce((total, value) => total + value, 0);
   const share = sum(errors) / Math.max(sum(wanted), 1);
   const worst = Math.max(...errors);
-  if (process.env.SHOW) console.log('DIFF', share.toFixed(2), worst.toFixed(0));
   return share > 0.45 || worst > 64
     ? `${Math.round(share * 100)}% of the ink differs, and one cell by ${Math.round(worst)} of 255`
     : null;
