@@ -48,7 +48,7 @@ export function Button(props: ButtonProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const view = useRef<View>(null);
-  const ink = active && variant === 'plain' ? 'accent' : INK[variant];
+  const ink = active ? 'accent' : INK[variant];
   return (
     <Pressable
       ref={view}

@@ -8,11 +8,7 @@ import { GRADIENT, RADIUS, SHADOW, themedStyles } from './theme';
 
 /** The page behind every screen, clear of the status bar and the home bar. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <SafeAreaView role="main" style={useStyles().screen}>
-      {children}
-    </SafeAreaView>
-  );
+  return <SafeAreaView style={useStyles().screen}>{children}</SafeAreaView>;
 }
 
 interface HeaderProps {

@@ -50,6 +50,15 @@ export function holdFocus(view: View | null): () => void {
   if (!element) return () => undefined;
   element.dataset.overlay = '';
   const opener = focusBeforeOverlay;
+  const covered: HTMLElement[] = [];
+  for (
+    let below = element.previousElementSibling;
+    below instanceof HTMLElement;
+    below = below.previousElementSibling
+  ) {
+    below.inert = true;
+    covered.push(below);
+  }
   const stops = (): HTMLElement[] => [...element.querySelectorAll<HTMLElement>(FOCUSABLE)];
   if (!element.contains(document.activeElement)) stops()[0]?.focus();
   const stopListening = listenToKeys(({ key, shift }) => {
@@ -62,7 +71,8 @@ export function holdFocus(view: View | null): () => void {
   }, view);
   return () => {
     stopListening();
-    // Later, because the next overlay may be taking the focus, and the page is inert until this one has gone.
+    for (const below of covered) below.inert = false;
+    // Later, because the next overlay may be taking the focus.
     setTimeout(() => {
       if (document.activeElement === document.body && opener instanceof HTMLElement)
         opener.focus({ preventScroll: true });
@@ -92,6 +102,8 @@ export function guardDrag(view: View | null, isDragging: () => boolean): () => v
   // A row that scrolls away leaves the document, and takes along the pointer capture and the touch's events.
   surface.addEventListener('pointermove', follow, options);
   surface.addEventListener('pointerup', follow, options);
+  // The gesture handler would take the handover of the capture for a cancelled gesture.
+  surface.addEventListener('lostpointercapture', (event) => isDragging() && event.stopPropagation(), options);
   surface.addEventListener(
     'touchstart',
     ({ target }) => target?.addEventListener('touchmove', preventWhileDragging, options),

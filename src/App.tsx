@@ -1,0 +1,59 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { EngineHost } from '@/components/EngineHost';
+import { OverlayHost } from '@/components/overlay/overlays';
+import { ToastHost } from '@/components/overlay/Toast';
+import type { Routes } from '@/components/routes';
+import { SystemTheme, useTheme } from '@/components/theme';
+import { EditorScreen } from '@/features/editor';
+import { ImageViewerScreen } from '@/features/imageViewer';
+import { LibraryScreen } from '@/features/library';
+import { SettingsScreen } from '@/features/settings';
+import { StartUp } from '@/features/startUp';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+function Screens(): ReactElement {
+  const theme = useTheme();
+  const base = theme.isDark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      theme={{ ...base, colors: { ...base.colors, background: theme.page } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export function App(): ReactElement {
+  return (
+    <GestureHandlerRootView role="main" style={styles.root}>
+      <SafeAreaProvider>
+        <SystemTheme>
+          <StatusBar style="auto" />
+          <EngineHost />
+          <OverlayHost>
+            <StartUp>
+              <Screens />
+            </StartUp>
+          </OverlayHost>
+          <ToastHost />
+        </SystemTheme>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } });

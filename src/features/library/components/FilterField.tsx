@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/TextField';
+
+export function FilterField({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange(text: string): void;
+}): ReactElement {
+  return (
+    <TextField
+      label="Filter"
+      icon="magnify"
+      value={value}
+      onChangeText={onChange}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      trailing={
+        value !== '' && <Button label="Clear filter" icon="close" iconOnly onPress={() => onChange('')} />
+      }
+    />
+  );
+}

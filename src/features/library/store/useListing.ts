@@ -1,0 +1,62 @@
+import { startTransition, useEffect, useRef, useState } from 'react';
+import { shallow } from 'zustand/shallow';
+
+import { messageOf } from '@/domain/errors';
+import { useTree } from '@/components/useTree';
+import { getLibrary } from '@/services/library';
+import { type Listing, type ListingQuery, readListing } from '@/services/library/listing';
+
+/** The window of documents in memory moves a step at a time, and reaches well past the view on both sides. */
+const WINDOW = { step: 30, size: 150 };
+
+interface LiveListing {
+  /** The previous one stays until the next has been read, so nothing blinks. */
+  listing: Listing | undefined;
+  problem: string | undefined;
+  onFirstIndexChange(index: number): void;
+}
+
+/** Unchanged documents keep their identity, so that their cells are not drawn again. */
+function reuseUnchanged(previous: Listing | undefined, next: Listing): Listing {
+  const known = new Map(previous?.documents.map((each) => [each.id, each]));
+  const documents = next.documents.map((fresh) => {
+    const old = known.get(fresh.id);
+    return old && shallow(old, fresh) ? old : fresh;
+  });
+  return { ...next, documents };
+}
+
+/** Keeps a listing true to the library and to the scroll position. Only one read is under way, and the newest wish wins. */
+export function useListing(query: ListingQuery): LiveListing {
+  const tree = useTree();
+  const [listing, setListing] = useState<Listing>();
+  const [problem, setProblem] = useState<string>();
+  const [scrolled, setScrolled] = useState({ query, first: 0 });
+  const lastRead = useRef(Promise.resolve());
+  const first = scrolled.query === query ? scrolled.first : 0;
+
+  useEffect(() => {
+    let isWanted = true;
+    const read = async (): Promise<void> => {
+      if (!isWanted) return;
+      const next = await readListing(getLibrary(), query, first, WINDOW.size);
+      const show = (): void => setListing((previous) => reuseUnchanged(previous, next));
+      setProblem(undefined);
+      // Drawing hits must give way to the next keystroke.
+      if (next.isFiltered) startTransition(show);
+      else show();
+    };
+    lastRead.current = lastRead.current.then(read).catch((error: unknown) => setProblem(messageOf(error)));
+    return () => {
+      isWanted = false;
+    };
+  }, [query, first, tree]);
+
+  const onFirstIndexChange = (index: number): void => {
+    if (listing?.query !== query) return;
+    const wanted = Math.max(0, Math.floor((index - listing.folders.length) / WINDOW.step) - 1) * WINDOW.step;
+    if (wanted !== first) setScrolled({ query, first: wanted });
+  };
+
+  return { listing, problem, onFirstIndexChange };
+}
