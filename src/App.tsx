@@ -27,7 +27,8 @@ function Screens(): ReactElement {
       theme={{ ...base, colors: { ...base.colors, background: theme.page } }}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* A full-screen back swipe would compete with panning a page or an image. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
