@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
@@ -67,7 +68,8 @@ export function StartUp({ children }: { children: ReactNode }): ReactElement {
               : `Your documents have not been touched. The cause: ${messageOf(stage.error)}`
           }
         >
-          <Button label="Retry" variant="gradient" onPress={() => void start(setStage)} />
+          {/* A reload, because the browser's SQLite worker stays broken once it has failed to open its storage. */}
+          <Button label="Retry" variant="gradient" onPress={() => void reloadAppAsync().catch(showError)} />
         </EmptyState>
       )}
     </Screen>
