@@ -1,4 +1,4 @@
-import { AccessibilityInfo, BackHandler, Keyboard, type View } from 'react-native';
+import { AccessibilityInfo, BackHandler, type View } from 'react-native';
 
 import type { KeyHandler } from './keyPress';
 
@@ -17,13 +17,18 @@ export function focusView(view: View | null): void {
   if (view) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
 }
 
-/** Keeps the focus inside `view` until the returned function gives it back. */
-export function holdFocus(_view: View | null): () => void {
-  return () => Keyboard.dismiss();
+/**
+ * Keeps the focus inside `view` until the returned function gives it back. On tablets the screen reader is led
+ * there, and the hidden layers keep it in. The keyboard is left alone, since the next dialog may have opened it.
+ */
+export function holdFocus(view: View | null): () => void {
+  focusView(view);
+  return () => undefined;
 }
 
 export function announce(message: string): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  // Queued, so that on iOS it does not cut off what VoiceOver is reading.
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 }
 
 /** Stops the platform from scrolling or clicking while `isDragging`. The gesture handler does that on tablets. */
