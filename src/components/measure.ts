@@ -1,14 +1,8 @@
 import type { View } from 'react-native';
 
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point, Rect } from '@/domain/pageGeometry';
 
-export interface Rect extends Point {
-  width: number;
-  height: number;
-}
+export type { Point, Rect };
 
 /** A view's place in the window, in the coordinates that gestures report. */
 export function measureView(view: View | null): Promise<Rect> {

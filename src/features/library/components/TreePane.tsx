@@ -110,7 +110,8 @@ function TrashButton(): ReactElement {
       <Pressable
         ref={view}
         role="button"
-        aria-label={entries > 0 ? `Trash, ${countOf(entries, 'item')}` : 'Trash'}
+        aria-label="Trash"
+        accessibilityHint={countOf(entries, 'item')}
         aria-current={isCurrent}
         onPress={() => openFolder(TRASH_ID)}
         style={({ pressed }) => [
