@@ -1,5 +1,7 @@
 import { AccessibilityInfo, BackHandler, type View } from 'react-native';
 
+import type { Point } from '@/domain/pageGeometry';
+
 import type { KeyHandler } from './keyPress';
 
 /** Keys pressed within `view`, or anywhere. React Native delivers none on tablets. */
@@ -32,6 +34,10 @@ export function announce(message: string): void {
 }
 
 /** Stops the platform from scrolling or clicking while `isDragging`. The gesture handler does that on tablets. */
-export function guardDrag(_view: View | null, _isDragging: () => boolean): () => void {
+export function guardDrag(
+  _view: View | null,
+  _isDragging: () => boolean,
+  _onMove: (point: Point) => void,
+): () => void {
   return () => undefined;
 }

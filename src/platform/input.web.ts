@@ -1,5 +1,7 @@
 import type { View } from 'react-native';
 
+import type { Point } from '@/domain/pageGeometry';
+
 import type { KeyHandler } from './keyPress';
 
 const FOCUSABLE = 'input, textarea, [tabindex="0"]:not([aria-disabled="true"])';
@@ -39,17 +41,20 @@ export function focusView(view: View | null): void {
   elementOf(view)?.focus({ preventScroll: true });
 }
 
-/** The element that had the focus before the current run of overlays. */
-let focusBeforeOverlay: Element | null = null;
+/** The last two elements to have the focus outside overlays. The last may be a new overlay's own field. */
+let recentlyFocused: Element[] = [];
 document.addEventListener('focusin', ({ target }) => {
-  if (target instanceof Element && !target.closest('[data-overlay]')) focusBeforeOverlay = target;
+  if (target instanceof Element && !target.closest('[data-overlay]'))
+    recentlyFocused = [...recentlyFocused.slice(-1), target];
 });
 
 export function holdFocus(view: View | null): () => void {
   const element = elementOf(view);
   if (!element) return () => undefined;
   element.dataset.overlay = '';
-  const opener = focusBeforeOverlay;
+  const opener = recentlyFocused.findLast(
+    (focused) => focused.isConnected && !focused.closest('[data-overlay]'),
+  );
   const covered: HTMLElement[] = [];
   for (
     let below = element.previousElementSibling;
@@ -83,7 +88,11 @@ export function holdFocus(view: View | null): () => void {
 /** Toasts are live regions, which the browser reads out by itself. */
 export function announce(_message: string): void {}
 
-export function guardDrag(view: View | null, isDragging: () => boolean): () => void {
+export function guardDrag(
+  view: View | null,
+  isDragging: () => boolean,
+  onMove: (point: Point) => void,
+): () => void {
   const surface = elementOf(view);
   if (!surface) return () => undefined;
   const listeners = new AbortController();
@@ -95,7 +104,10 @@ export function guardDrag(view: View | null, isDragging: () => boolean): () => v
   const follow = (event: PointerEvent): void => {
     if (!isDragging()) return;
     hasDragged = true;
-    if (event.type === 'pointermove') surface.setPointerCapture(event.pointerId);
+    if (event.type !== 'pointermove' || !event.isPrimary) return;
+    surface.setPointerCapture(event.pointerId);
+    // The gesture handler leaves out the move that crosses the surface's edge.
+    onMove({ x: event.clientX, y: event.clientY });
   };
 
   surface.addEventListener('pointerdown', () => (hasDragged = false), options);

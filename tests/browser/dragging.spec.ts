@@ -46,7 +46,7 @@ test('a drag scrolls through 300 folders, opens a closed one and lands in its ch
   await seedLibrary(app, [...numbered(300, 'All/F#/'), 'All/F300/Child/', 'scan.pdf'], { open: ['All'] });
   const pane = await scroller(app, 'Folders').boundingBox();
   await app.finger.lift(app.item('scan.pdf'));
-  await app.finger.moveTo({ x: pane.x + 150, y: pane.y + pane.height - 2 });
+  await app.finger.moveTo({ x: pane.x + 150, y: pane.y + pane.height - 8 });
   await app.treeRow('F300').waitFor({ timeout: 90_000 });
   await app.treeRow('Child').waitFor();
   await expect(dragged(app)).toContainText('Move to Child');

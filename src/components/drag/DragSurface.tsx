@@ -21,10 +21,15 @@ interface DragSurfaceProps {
   children: ReactNode;
 }
 
+function followPointer(point: Point): void {
+  dragPointer.set(point);
+  movePointer(point);
+}
+
 /** One detector around a whole list, because the row that a drag began on may scroll away. A swipe still scrolls. */
 export function DragSurface({ view, onLift, children }: DragSurfaceProps): ReactElement {
   const pressedAt = useSharedValue({ x: 0, y: 0, absoluteX: 0, absoluteY: 0 });
-  useEffect(() => guardDrag(view.current, isPointerHeld), [view]);
+  useEffect(() => guardDrag(view.current, isPointerHeld, followPointer), [view]);
 
   const dragging = (pan: PanGesture): PanGesture =>
     pan

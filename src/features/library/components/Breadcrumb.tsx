@@ -7,7 +7,7 @@ import { Label } from '@/components/Label';
 import { showMenu } from '@/components/overlay/Menu';
 import { RADIUS, TOUCH_TARGET, useTheme } from '@/components/theme';
 import { useTree } from '@/components/useTree';
-import type { Folder } from '@/domain/items';
+import { type Folder, ROOT_ID } from '@/domain/items';
 
 import { useDropZone } from '../drag/dropZones';
 import { lightOf, useDropTarget } from '../drag/itemDrag';
@@ -63,6 +63,7 @@ function Crumb({ folder, isCurrent }: { folder: Folder; isCurrent: boolean }): R
       style={({ pressed }) => [
         styles.crumb,
         !isCurrent && styles.ancestor,
+        folder.id === ROOT_ID && styles.root,
         pressed && highlights.pressed,
         light && highlights[light],
       ]}
@@ -90,5 +91,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  ancestor: { maxWidth: 160 },
+  // The current folder's name is the last to be cut.
+  ancestor: { maxWidth: 160, flexShrink: 8 },
+  root: { flexShrink: 0 },
 });

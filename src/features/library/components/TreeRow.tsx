@@ -19,14 +19,17 @@ import { spokenActions } from './spokenActions';
 
 const INDENT = { full: 20, squeezed: 6 };
 /** What a row needs besides its indent, for its controls and a readable name. */
-const RESERVED_WIDTH = 216;
+const RESERVED_WIDTH = 226;
 
-/** Deep levels step in less and then stop, so that names keep their room. Those rows show their level instead. */
-function indentOf(depth: number, width: number): { indent: number; showsLevel: boolean } {
+/** Deep levels step in less, with smaller text, so that names keep their room. The deepest show their level instead. */
+function indentOf(
+  depth: number,
+  width: number,
+): { indent: number; isSqueezed: boolean; showsLevel: boolean } {
   const limit = Math.max(INDENT.full, width - RESERVED_WIDTH);
   const fullLevels = Math.min(depth, Math.ceil((limit * 0.6) / INDENT.full));
   const wanted = fullLevels * INDENT.full + (depth - fullLevels) * INDENT.squeezed;
-  return { indent: Math.min(wanted, limit), showsLevel: wanted > limit };
+  return { indent: Math.min(wanted, limit), isSqueezed: depth > fullLevels, showsLevel: wanted > limit };
 }
 
 /** The same for every row of a tree. */
@@ -85,7 +88,7 @@ export const TreeRow = memo(function TreeRow(props: TreeRowProps): ReactElement 
     if (focusRequest) focusView(view.current);
   }, [focusRequest]);
 
-  const { indent, showsLevel } = indentOf(depth, props.width);
+  const { indent, isSqueezed, showsLevel } = indentOf(depth, props.width);
   const toggle = {
     label: `${isOpen ? 'Collapse' : 'Expand'} ${name}`,
     onPress: () => (isOpen ? handlers.onClose(id) : handlers.onOpen([id])),
@@ -143,7 +146,7 @@ export const TreeRow = memo(function TreeRow(props: TreeRowProps): ReactElement 
       />
       <View style={styles.text}>
         <Label
-          variant="row"
+          variant={isSqueezed ? 'label' : 'row'}
           color={isDisabled ? 'secondaryText' : isSelected ? 'accent' : 'text'}
           numberOfLines={note ? 1 : 2}
         >
