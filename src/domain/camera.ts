@@ -3,7 +3,9 @@
 import type { Point, Rect, Size } from './pageGeometry';
 import { PAGE_GAP } from './pageStack';
 
-export const MIN_ZOOM = 0.25;
+const MIN_ZOOM = 0.25;
+/** Shows a page some 25 metres long. Any further out, a document's ordinary pages would all be on screen at once. */
+const MIN_FITTING_ZOOM = 0.01;
 export const MAX_ZOOM = 4;
 const ZOOM_STEPS = [MIN_ZOOM, 0.35, 0.5, 0.75, 1, 1.25, 1.5, 2, 3, MAX_ZOOM];
 
@@ -14,9 +16,9 @@ export interface Camera extends Point {
 
 export type Fit = 'width' | 'page';
 
-export function clampZoom(zoom: number): number {
+export function clampZoom(zoom: number, least: number): number {
   'worklet';
-  return Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));
+  return Math.min(MAX_ZOOM, Math.max(least, zoom));
 }
 
 /** Where the camera may be along one axis. What is smaller than the viewport is centred. */
@@ -43,9 +45,8 @@ export function screenToStack(camera: Camera, point: Point): Point {
 }
 
 /** The camera that shows a point of the stack at a point of the screen. */
-export function aim(stackPoint: Point, screenPoint: Point, wantedZoom: number): Camera {
+export function aim(stackPoint: Point, screenPoint: Point, zoom: number): Camera {
   'worklet';
-  const zoom = clampZoom(wantedZoom);
   return { x: stackPoint.x - screenPoint.x / zoom, y: stackPoint.y - screenPoint.y / zoom, zoom };
 }
 
@@ -55,8 +56,8 @@ export function scrolled(camera: Camera, byScreen: Point): Camera {
   return { x, y, zoom: camera.zoom };
 }
 
-export function zoomedAround(camera: Camera, screenPoint: Point, zoom: number): Camera {
-  return aim(screenToStack(camera, screenPoint), screenPoint, zoom);
+export function zoomedAround(camera: Camera, screenPoint: Point, zoom: number, least: number): Camera {
+  return aim(screenToStack(camera, screenPoint), screenPoint, clampZoom(zoom, least));
 }
 
 export function centreOf({ x = 0, y = 0, width, height }: Size & Partial<Point>): Point {
@@ -73,16 +74,21 @@ export function areaShown({ x, y, zoom }: Camera, viewport: Size, margin = 0): R
   };
 }
 
-/** The next step up or down that makes a visible difference. */
+/** The next step up or down that makes a visible difference. Below the listed steps it doubles or halves. */
 export function steppedZoom(zoom: number, direction: 1 | -1): number {
-  if (direction > 0) return ZOOM_STEPS.find((step) => step > zoom * 1.03) ?? MAX_ZOOM;
-  return ZOOM_STEPS.filter((step) => step < zoom / 1.03).pop() ?? MIN_ZOOM;
+  if (direction > 0) return Math.min(zoom * 2, ZOOM_STEPS.find((step) => step > zoom * 1.03) ?? MAX_ZOOM);
+  return ZOOM_STEPS.filter((step) => step < zoom / 1.03).pop() ?? zoom / 2;
 }
 
 export function fittingZoom(fit: Fit, page: Size, viewport: Size): number {
   const across = viewport.width / (page.width + 2 * PAGE_GAP);
   const down = viewport.height / (page.height + 2 * PAGE_GAP);
-  return clampZoom(fit === 'width' ? across : Math.min(across, down));
+  return clampZoom(fit === 'width' ? across : Math.min(across, down), MIN_FITTING_ZOOM);
+}
+
+/** Zooming out ends at 25%, or further out where the page needs that to be seen whole. */
+export function leastZoomFor(page: Size, viewport: Size): number {
+  return Math.min(MIN_ZOOM, fittingZoom('page', page, viewport));
 }
 
 /** The camera that has the stack's row `y` at the top, and the pages centred. */

@@ -1,6 +1,6 @@
 // What fingers on the pages do. One finger scrolls, or belongs to the tool when there is one.
 // Two always scroll and zoom, and a second finger takes the touch away from the tool for good.
-import { aim, type Camera, screenToStack } from './camera';
+import { aim, type Camera, clampZoom, screenToStack } from './camera';
 import type { Point } from './pageGeometry';
 
 export type StrokePhase = 'start' | 'move' | 'end' | 'cancel';
@@ -55,6 +55,7 @@ export function followFingers(
   fingers: readonly Point[],
   camera: Camera,
   hasTool: boolean,
+  leastZoom: number,
 ): TouchStep {
   'worklet';
   if (fingers.length === 0) {
@@ -71,7 +72,7 @@ export function followFingers(
     return { touch: gripping(fingers, camera), stroke };
   }
   const { held, spread, zoom } = touch.grip;
-  return { touch, camera: aim(held, middle, (zoom * spreadOf(fingers)) / spread) };
+  return { touch, camera: aim(held, middle, clampZoom((zoom * spreadOf(fingers)) / spread, leastZoom)) };
 }
 
 /** A lone finger that has dragged past an edge takes a new hold, so that the pages follow at once when it turns back. */

@@ -66,8 +66,8 @@ test('bad files are listed with their reasons in one toast, and the rest import'
   const refused = [
     [upload('empty.pdf', ''), 'The file is empty'],
     [upload('notes.pdf', 'Dear Sir'), 'Not a PDF, JPEG, PNG or HEIC file'],
-    [upload('broken.pdf', pdf.subarray(0, 60)), '.*damaged'],
-    [upload('locked.pdf', encrypted(pdf, 'secret')), '.*password'],
+    [upload('broken.pdf', pdf.subarray(0, 60)), 'The file is damaged'],
+    [upload('locked.pdf', encrypted(pdf, 'secret')), 'Remove the password first'],
     [upload('cut.jpg', jpeg.subarray(0, jpeg.length - 200)), 'The image is damaged'],
     [upload('garbled.jpg', jpegOutline(80, 60)), 'The image is damaged'],
     [upload('phone.heic', heicOutline(3024, 4032)), "This HEIC photo can't be decoded here"],

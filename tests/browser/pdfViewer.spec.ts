@@ -171,3 +171,29 @@ test('a 1,000-page file over 200 MB opens read-only, and only what is shown is r
   expect(bytesRead).toBeLessThan(10 * 2 ** 20);
   rmSync(path);
 });
+
+test('a poster too large for 25% zooms out until it is seen whole', async ({ app }) => {
+  const { pdf, viewer } = await open(app, [{ size: [600, 900], userUnit: 20 }]);
+  await expect(viewer.zoom).toHaveText('10%');
+  await viewer.pinch({ x: 600, y: 400, apart: 1000 }, { x: 600, y: 400, apart: 40 });
+  await expect(viewer.zoom).toHaveText('4%');
+  await expect(app.button('Zoom out')).toBeDisabled();
+  await app.button('Zoom in').tap();
+  await expect(viewer.zoom).toHaveText('9%');
+  await viewer.expectToShow(pdf, 1);
+});
+
+test('in a narrow window, a toast that stays leaves the controls free', async ({ app, page }) => {
+  await app.pick([pdfFile('report.pdf', await makePdf(3)), pdfFile('empty.pdf', Buffer.alloc(0))]);
+  await expect(app.alert).toContainText('Skipped 1 file');
+  await app.item('report.pdf').tap();
+  const viewer = new Viewer(app);
+  await viewer.drawn(1);
+  await page.setViewportSize({ width: 500, height: 820 });
+  await expect(viewer.zoom).toHaveText('81%');
+  await app.button('Zoom in').tap();
+  await expect(viewer.zoom).toHaveText('100%');
+  await app.button('Fit page').tap();
+  await expect(viewer.zoom).toHaveText('81%');
+  await expect(app.alert).toBeVisible();
+});

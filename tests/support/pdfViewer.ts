@@ -2,6 +2,7 @@ import { PNG } from 'pngjs';
 
 import { expect } from './app';
 import { pictureDifference, popplerPicture } from './pdfJudges';
+import { importAll } from './transfers';
 
 /** An open PDF, as a person sees it. */
 export class Viewer {
@@ -9,8 +10,8 @@ export class Viewer {
 
   /** Imports the file, which is a path or a `pdfFile`, and opens it. */
   static async open(app, file, name = file.name) {
-    await app.pick([file]);
-    await app.item(name).tap({ timeout: 90_000 });
+    await importAll(app, [file]);
+    await app.item(name).tap();
     const viewer = new Viewer(app);
     await viewer.drawn(1);
     return viewer;

@@ -54,7 +54,7 @@ export const QUARTERS = [
 
 export async function importAll(app, files) {
   await app.pick(files);
-  await expect(app.status).toContainText('Imported');
+  await expect(app.status).toContainText('Imported', { timeout: 90_000 });
   await app.button('Dismiss').tap();
 }
 

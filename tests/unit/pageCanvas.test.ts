@@ -47,10 +47,14 @@ describe('the camera', () => {
     });
   });
 
-  test('zoom steps end at 25% and 400%', () => {
-    expect([steppedZoom(0.25, -1), steppedZoom(1.1, -1), steppedZoom(1.1, 1), steppedZoom(4, 1)]).toEqual([
-      0.25, 1, 1.25, 4,
-    ]);
+  test('zoom steps end at 400%, and halve or double below 25%', () => {
+    expect([
+      steppedZoom(0.25, -1),
+      steppedZoom(0.02, 1),
+      steppedZoom(1.1, -1),
+      steppedZoom(1.1, 1),
+      steppedZoom(4, 1),
+    ]).toEqual([0.125, 0.04, 1, 1.25, 4]);
   });
 });
 
@@ -62,7 +66,7 @@ describe('fingers', () => {
     const strokes = [];
     for (const moment of moments) {
       const fingers = moment.map(([x, y]) => ({ x, y }));
-      const step = followFingers(touch, fingers, camera, hasTool);
+      const step = followFingers(touch, fingers, camera, hasTool, 0.25);
       camera = step.camera ?? camera;
       touch = slipped(step.touch, fingers, camera);
       if (step.stroke) strokes.push(`${step.stroke.phase} ${step.stroke.at.x},${step.stroke.at.y}`);

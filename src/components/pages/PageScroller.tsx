@@ -28,10 +28,13 @@ interface PageScrollerProps extends PageCanvasProps {
 export function PageScroller(props: PageScrollerProps): ReactElement {
   const { ref, pages, Overlay, onTool, onPosition, measures, viewport } = props;
   const view = useStack(pages, measures, viewport);
-  const { stack, rig, camera, pageIndex, restingZoom } = view;
+  const { stack, rig, camera, pageIndex, restingZoom, leastZoom } = view;
   const commands = useCommands(pages, measures, viewport, view);
   useImperativeHandle(ref, () => commands);
-  useEffect(() => onPosition?.({ pageIndex, zoom: camera.zoom }), [onPosition, pageIndex, camera.zoom]);
+  useEffect(
+    () => onPosition?.({ pageIndex, zoom: camera.zoom, leastZoom }),
+    [onPosition, pageIndex, camera.zoom, leastZoom],
+  );
 
   const surface = useRef<View>(null);
   useDesktopInput(surface, rig);

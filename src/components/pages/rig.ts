@@ -20,6 +20,8 @@ export interface Rig {
   x: SharedValue<number>;
   y: SharedValue<number>;
   zoom: SharedValue<number>;
+  /** For the page being read. */
+  leastZoom: SharedValue<number>;
   bounds: SharedValue<Rect>;
   viewport: SharedValue<Size>;
 }
@@ -31,6 +33,12 @@ export function cameraOf(rig: Rig): Camera {
     rig.bounds.get(),
     rig.viewport.get(),
   );
+}
+
+/** Never above the present zoom, so that scrolling from a poster to an ordinary page does not jump. */
+export function leastZoomOf(rig: Rig): number {
+  'worklet';
+  return Math.min(rig.leastZoom.get(), rig.zoom.get());
 }
 
 /** Also stops any momentum. */
@@ -59,6 +67,7 @@ export function useRig(start: Camera, bounds: Rect, viewport: Size): [Rig, Camer
     x: makeMutable(seen.x),
     y: makeMutable(seen.y),
     zoom: makeMutable(seen.zoom),
+    leastZoom: makeMutable(seen.zoom),
     bounds: makeMutable(bounds),
     viewport: makeMutable(viewport),
   }));

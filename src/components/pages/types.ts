@@ -34,6 +34,8 @@ export interface ToolEvent {
 export interface CanvasPosition {
   pageIndex: number;
   zoom: number;
+  /** Where zooming out ends on this page. */
+  leastZoom: number;
 }
 
 export interface PageCanvasHandle {

@@ -4,7 +4,7 @@ import { aim, centreOf, fittingZoom, fromRow, steppedZoom, zoomedAround } from '
 import { mapRect, pageToView, type Rect, type Size } from '@/domain/pageGeometry';
 import { PAGE_GAP, pageRect } from '@/domain/pageStack';
 
-import { cameraOf, place } from './rig';
+import { cameraOf, leastZoomOf, place } from './rig';
 import type { CanvasPage, PageCanvasHandle } from './types';
 import type { Measures } from './useMeasures';
 import type { StackView } from './useStack';
@@ -56,7 +56,7 @@ export function useCommands(
       const camera = cameraOf(rig);
       // At the start of the document its top stays in view.
       const around = { x: viewport.width / 2, y: camera.y <= stack.bounds.y ? 0 : viewport.height / 2 };
-      place(rig, zoomedAround(camera, around, steppedZoom(camera.zoom, direction)));
+      place(rig, zoomedAround(camera, around, steppedZoom(camera.zoom, direction), leastZoomOf(rig)));
     },
     fit(fit) {
       const zoom = fittingZoom(fit, page, viewport);

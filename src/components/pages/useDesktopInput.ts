@@ -6,7 +6,7 @@ import type { Point } from '@/domain/pageGeometry';
 import { focusView, listenToKeys } from '@/platform/input';
 import { listenToWheel } from '@/platform/wheel';
 
-import { cameraOf, place, type Rig } from './rig';
+import { cameraOf, leastZoomOf, place, type Rig } from './rig';
 
 const ARROW_STEP = 64;
 
@@ -29,7 +29,8 @@ export function useDesktopInput(view: RefObject<View | null>, rig: Rig): void {
     const onScroll = (by: Point): void => place(rig, scrolled(cameraOf(rig), by));
     const stopWheel = listenToWheel(view.current, {
       onScroll,
-      onZoom: (factor, around) => place(rig, zoomedAround(cameraOf(rig), around, rig.zoom.get() * factor)),
+      onZoom: (factor, around) =>
+        place(rig, zoomedAround(cameraOf(rig), around, rig.zoom.get() * factor, leastZoomOf(rig))),
     });
     const stopKeys = listenToKeys(({ key, command, typing }) => {
       const by = scrollFor(key, rig.viewport.get().height - ARROW_STEP);

@@ -7,7 +7,7 @@ import { followFingers, slipped, type StrokePhase, type Touch } from '@/domain/f
 import type { Point } from '@/domain/pageGeometry';
 import { TRACKPAD_PANS } from '@/platform/wheel';
 
-import { cameraOf, fling, place, type Rig } from './rig';
+import { cameraOf, fling, leastZoomOf, place, type Rig } from './rig';
 
 /** Fingers that changed the zoom by more than this were pinching, and their parting is no fling. */
 const PINCH_THRESHOLD = 0.15;
@@ -29,7 +29,7 @@ export function usePageGesture(
     'worklet';
     const before = touch.get();
     const camera = cameraOf(rig);
-    const step = followFingers(before, fingers, camera, hasTool);
+    const step = followFingers(before, fingers, camera, hasTool, leastZoomOf(rig));
     if (fingers.length > 0) {
       const zoom = before.owner === 'nobody' ? camera.zoom : (session.get()?.zoom ?? camera.zoom);
       session.set({ zoom, isScrolling: step.touch.owner === 'camera' });

@@ -1,6 +1,6 @@
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 
-import { areaShown, type Camera, fittingZoom, fromRow } from '@/domain/camera';
+import { areaShown, type Camera, fittingZoom, fromRow, leastZoomFor } from '@/domain/camera';
 import type { Size } from '@/domain/pageGeometry';
 import { currentPage, PAGE_GAP, pageRect, type PageStack, pinned, stackPages } from '@/domain/pageStack';
 
@@ -18,6 +18,7 @@ export interface StackView {
   /** The page being read. */
   pageIndex: number;
   restingZoom: number;
+  leastZoom: number;
 }
 
 /** Lays the pages out and follows the camera over them. It starts on the first page, fitted to the width. */
@@ -41,11 +42,14 @@ export function useStack(pages: readonly CanvasPage[], measures: Measures, viewp
   const id = pages[pageIndex]?.id;
   if (id !== pin.id) setPin({ id, index: pageIndex, top: pageRect(stack, pageIndex).y });
 
+  const leastZoom = leastZoomFor(pageRect(stack, pageIndex), viewport);
+  useLayoutEffect(() => rig.leastZoom.set(leastZoom), [rig, leastZoom]);
+
   const [restingZoom, setRestingZoom] = useState(camera.zoom);
   useEffect(() => {
     const timer = setTimeout(() => setRestingZoom(camera.zoom), ZOOM_REST_MS);
     return () => clearTimeout(timer);
   }, [camera.zoom]);
 
-  return { stack, rig, camera, pageIndex, restingZoom };
+  return { stack, rig, camera, pageIndex, restingZoom, leastZoom };
 }

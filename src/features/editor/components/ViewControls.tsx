@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
 import type { CanvasPosition } from '@/components/pages';
 import { useLayout } from '@/components/useLayout';
-import { type Fit, MAX_ZOOM, MIN_ZOOM } from '@/domain/camera';
+import { type Fit, MAX_ZOOM } from '@/domain/camera';
 import { formatNumber } from '@/domain/format';
 
 const LABELS_FROM_WIDTH = 900;
@@ -21,7 +21,7 @@ interface ViewControlsProps {
 export function ViewControls({ position, pageCount, onStepZoom, onFit }: ViewControlsProps): ReactElement {
   const { width, textScale } = useLayout();
   const iconOnly = width < LABELS_FROM_WIDTH * textScale;
-  const { pageIndex, zoom } = position;
+  const { pageIndex, zoom, leastZoom } = position;
   return (
     <View style={styles.controls}>
       <Label variant="label" color="secondaryText" style={styles.figure}>
@@ -32,7 +32,7 @@ export function ViewControls({ position, pageCount, onStepZoom, onFit }: ViewCon
           label="Zoom out"
           icon="magnify-minus-outline"
           iconOnly
-          disabled={zoom <= MIN_ZOOM}
+          disabled={zoom <= leastZoom}
           onPress={() => onStepZoom(-1)}
         />
         <Label variant="label" style={[styles.figure, styles.zoom]}>{`${Math.round(zoom * 100)}%`}</Label>

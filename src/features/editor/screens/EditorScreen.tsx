@@ -46,9 +46,10 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
       )}
       {opened.status === 'open' && (
         <>
+          {/* Above the pages, because toasts lie along the bottom and some stay until dismissed. */}
+          {isNarrow && <View style={styles.controlBar}>{controls}</View>}
           {opened.item.sizeBytes > MAX_EDITABLE_BYTES && <ReadOnlyNotice />}
           <PageCanvas ref={canvas} pages={opened.pages} onPosition={setPosition} />
-          {isNarrow && <View style={styles.bottomBar}>{controls}</View>}
         </>
       )}
     </Screen>
@@ -56,12 +57,12 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
 }
 
 const useStyles = themedStyles((theme) => ({
-  bottomBar: {
+  controlBar: {
     minHeight: 53,
     paddingHorizontal: 12,
     paddingVertical: 4,
     backgroundColor: theme.card,
-    borderTopWidth: 1,
+    borderBottomWidth: 1,
     borderColor: theme.border,
   },
 }));
