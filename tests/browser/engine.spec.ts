@@ -1,0 +1,110 @@
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { expect, test } from '@playwright/test';
+import { degrees, PDFDocument, StandardFonts } from 'pdf-lib';
+
+import { Refusal } from '@/domain/errors';
+import { Channel } from '@/engine/protocol';
+
+import { corpusPdfs } from '../support/pdfCorpus';
+import { makePdf } from '../support/pdfFixtures';
+import { bluePdf } from '../support/transfers';
+
+/** The built engine page, spoken to as a tablet's WebView does. `files` holds bytes by path. */
+async function startEngine(page, files) {
+  let onReady;
+  const ready = new Promise((done) => (onReady = done));
+  const post = (frame) =>
+    void page
+      .evaluate((data) => document.dispatchEvent(new MessageEvent('message', { data })), frame)
+      // The page may close while an answer is on its way.
+      .catch(() => undefined);
+  const engine = new Channel(post, {
+    ready: async () => onReady(),
+    sizeOf: async ({ path }) => files[path].length,
+    read: async ({ path, offset, length }) => files[path].toString('base64', offset, offset + length),
+  });
+  await page.exposeFunction('toApp', (frame) => engine.receive(frame));
+  await page.addInitScript('window.ReactNativeWebView = { postMessage: (frame) => window.toApp(frame) }');
+  await page.goto(pathToFileURL(resolve('generated/engine.html')).href);
+  await ready;
+  return engine;
+}
+
+test('extractText gives each run its words, place, direction and size', async ({ page }) => {
+  const pdf = await PDFDocument.create();
+  const font = await pdf.embedFont(StandardFonts.Courier);
+  pdf.addPage();
+  const sheet = pdf.addPage([600, 800]);
+  sheet.setRotation(degrees(90));
+  sheet.drawText('Café total', { x: 72, y: 700, size: 20, font });
+  sheet.drawText('Second line', { x: 72, y: 670, size: 10, font });
+  sheet.drawText('Margin', { x: 40, y: 100, size: 10, font, rotate: degrees(90) });
+  const engine = await startEngine(page, { letter: Buffer.from(await pdf.save()) });
+
+  const runs = await engine.call('extractText', { path: 'letter', pageIndex: 1 });
+  const near = expect.closeTo;
+  // Every letter of Courier is 0.6 of the size wide.
+  expect(runs).toMatchObject([
+    {
+      text: 'Café total',
+      origin: { x: 72, y: 700 },
+      angle: 0,
+      length: near(120),
+      fontSize: 20,
+      fontFamily: 'monospace',
+      endsLine: true,
+    },
+    { text: 'Second line', origin: { x: 72, y: 670 }, angle: 0, length: near(66), fontSize: 10 },
+    {
+      text: 'Margin',
+      origin: { x: 40, y: 100 },
+      angle: near(Math.PI / 2),
+      length: near(36),
+      fontSize: near(10),
+    },
+  ]);
+  // The file gives no heights for a standard font, so the usual ones stand in.
+  expect([runs[0].ascent, runs[0].descent]).toEqual([16, 4]);
+});
+
+test('extractText finds nothing on a page without text', async ({ page }) => {
+  const engine = await startEngine(page, { drawing: await bluePdf() });
+  expect(await engine.call('extractText', { path: 'drawing', pageIndex: 0 })).toEqual([]);
+});
+
+test("extractText finds each corpus PDF's known word", async ({ page }) => {
+  const samples = corpusPdfs.filter(({ word, encryption }) => word && encryption !== 'user');
+  test.skip(samples.length === 0, 'PDF_CORPUS_DIR names no corpus');
+  const engine = await startEngine(
+    page,
+    Object.fromEntries(samples.map(({ path }) => [path, readFileSync(path)])),
+  );
+  for (const { path, file, word, wordPages } of samples) {
+    const runs = await engine.call('extractText', { path, pageIndex: wordPages[0] - 1 });
+    const text = runs.map((run) => run.text).join('');
+    expect.soft(text.toLowerCase(), file).toContain(word.toLowerCase());
+  }
+});
+
+test('damaged files are refused as such, and the engine goes on working', async ({ page }) => {
+  const sound = await makePdf(2);
+  const damaged = {
+    empty: Buffer.alloc(0),
+    headerOnly: Buffer.from('%PDF-1.7\n'),
+    cut: sound.subarray(0, sound.length >> 1),
+    zeroed: Buffer.from(sound).fill(0, 20),
+    pageless: Buffer.from(
+      '%PDF-1.4\n1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj\n2 0 obj <</Type/Pages/Count 0/Kids[]>> endobj\ntrailer <</Root 1 0 R>>',
+    ),
+  };
+  const engine = await startEngine(page, { ...damaged, sound });
+  for (const path of Object.keys(damaged)) {
+    const error = await engine.call('inspect', { path }).catch((reason) => reason);
+    expect(error, path).toBeInstanceOf(Refusal);
+    expect(error.message, path).toBe('The file is damaged');
+  }
+  expect(await engine.call('inspect', { path: 'sound' })).toEqual({ pageCount: 2, isProtected: false });
+});
