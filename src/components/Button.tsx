@@ -2,6 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useRef } from 'react';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { tabIndexFor } from '@/platform/input';
+
 import { Icon, type IconName } from './Icon';
 import { Label } from './Label';
 import { type ColorRole, GRADIENT, RADIUS, themedStyles, TOUCH_TARGET, useTheme } from './theme';
@@ -57,7 +59,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-pressed={active}
       accessibilityState={{ selected: active }}
       disabled={disabled}
-      tabIndex={tabStop && !disabled ? 0 : -1}
+      tabIndex={disabled ? -1 : tabIndexFor(tabStop)}
       onPress={() => onPress(view.current)}
       style={({ pressed }) => [
         styles.button,

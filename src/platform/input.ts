@@ -41,3 +41,8 @@ export function guardDrag(
 ): () => void {
   return () => undefined;
 }
+
+/** On Android a view outside the Tab order also takes no click from a keyboard, a switch or a screen reader. */
+export function tabIndexFor(_isTabStop: boolean): 0 | -1 {
+  return 0;
+}

@@ -133,3 +133,7 @@ export function guardDrag(
   );
   return () => listeners.abort();
 }
+
+export function tabIndexFor(isTabStop: boolean): 0 | -1 {
+  return isTabStop ? 0 : -1;
+}

@@ -18,9 +18,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <View style={styles.row}>
           <Label variant="row">Mirror layout</Label>
           <Switch
-            aria-label="Mirror layout"
+            accessibilityLabel="Mirror layout"
             value={mirrorLayout}
-            trackColor={{ true: theme.accent }}
+            trackColor={{ true: theme.accent, false: theme.secondaryText }}
+            thumbColor={theme.onGradient}
+            // The browser's switch has its own colour for the thumb when it is on.
+            {...{ activeThumbColor: theme.onGradient }}
             onValueChange={(isOn) => useSettings.setState({ mirrorLayout: isOn })}
           />
         </View>

@@ -11,7 +11,7 @@ import { RADIUS, TOUCH_TARGET, useTheme } from '@/components/theme';
 import type { FolderNode } from '@/domain/folderTree';
 import { countOf, formatNumber } from '@/domain/format';
 import { type Folder, ROOT_ID } from '@/domain/items';
-import { focusView } from '@/platform/input';
+import { focusView, tabIndexFor } from '@/platform/input';
 
 import type { DropLight } from '../drag/itemDrag';
 import { useHighlights } from './highlights';
@@ -104,9 +104,12 @@ export const TreeRow = memo(function TreeRow(props: TreeRowProps): ReactElement 
       aria-expanded={isOpen}
       aria-selected={isSelected}
       accessibilityHint={`Level ${depth + 1}`}
-      {...spokenActions([...(isOpen === undefined ? [] : [toggle]), ...(menu?.entriesFor(folder) ?? [])])}
+      {...spokenActions([
+        ...(isOpen === undefined ? [] : [{ ...toggle, name: isOpen ? 'collapse' : 'expand' }]),
+        ...(menu?.entriesFor(folder) ?? []),
+      ])}
       disabled={isDisabled}
-      tabIndex={isTabStop ? 0 : -1}
+      tabIndex={tabIndexFor(isTabStop)}
       onPress={() => handlers.onPress(id)}
       onFocus={() => handlers.onFocus(id)}
       style={({ pressed }) => [

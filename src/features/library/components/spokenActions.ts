@@ -1,10 +1,17 @@
 import type { AccessibilityProps } from 'react-native';
 
+interface SpokenAction {
+  label: string;
+  /** The system's own name for the action, where it has one. */
+  name?: string;
+  onPress(): void;
+}
+
 /** A screen reader on a tablet treats a row as one control, so the buttons inside it are offered as its actions. */
-export function spokenActions(actions: readonly { label: string; onPress(): void }[]): AccessibilityProps {
+export function spokenActions(actions: readonly SpokenAction[]): AccessibilityProps {
   return {
-    accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
+    accessibilityActions: actions.map(({ label, name = label }) => ({ name, label })),
     onAccessibilityAction: ({ nativeEvent }) =>
-      actions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
+      actions.find(({ label, name = label }) => name === nativeEvent.actionName)?.onPress(),
   };
 }
