@@ -76,8 +76,13 @@ export class FolderTree {
     const ids: string[] = [];
     const visit = (visitedId: string): void => {
       ids.push(visitedId);
-      const { childIds } = this.node(visitedId);
-      if (childIds.length > 0 && isOpen(visitedId)) for (const childId of childIds) visit(childId);
+      const { childIds, height } = this.node(visitedId);
+      if (height === 0 || !isOpen(visitedId)) return;
+      for (const childId of childIds) {
+        // Most folders hold no others, and those need not be looked up.
+        if (height === 1) ids.push(childId);
+        else visit(childId);
+      }
     };
     visit(id);
     return ids;
