@@ -55,6 +55,16 @@ test('a drag scrolls through 300 folders, opens a closed one and lands in its ch
   await expect(app.treeRow('Child')).toHaveAccessibleName('Child, 1 document');
 });
 
+test('resting on a folder in the contents opens it in the tree', async ({ app }) => {
+  await seedLibrary(app, ['Tax/2024/', 'a.pdf']);
+  await app.finger.lift(app.item('a.pdf'));
+  await app.finger.moveTo(app.item('Tax'));
+  await app.finger.moveTo(app.treeRow('2024'));
+  await app.finger.up();
+  await expect(app.status).toContainText('Moved "a.pdf" to "2024"');
+  await expectContents(app, ['Tax']);
+});
+
 test('a drag survives its source scrolling away, and lands on the lit row', async ({ app, page }) => {
   await seedLibrary(app, numbered(120, 'F#/'));
   const pane = await scroller(app, 'Folders').boundingBox();

@@ -11,7 +11,7 @@ import { tick } from '@/platform/haptics';
 import { getLibrary } from '@/services/library';
 
 import { moveItems } from '../store/changes';
-import { expandFolders } from '../store/place';
+import { expandFolders, revealFolder } from '../store/place';
 import { withSelection } from '../store/selection';
 import { measureZones, zoneAt, type ZoneKind } from './dropZones';
 
@@ -71,6 +71,13 @@ function drop(items: readonly ItemRef[], target: DropTarget | null): void {
   if (target?.verdict.outcome === 'allowed') void moveItems(items, target.folderId);
 }
 
+/** A folder of the contents pane opens in the tree, because the person stays where they are during a drag. */
+function springOpen({ zone, folderId }: DropTarget): void {
+  if (zone !== 'tree' && zone !== 'contents') return;
+  if (zone === 'contents' && getLibrary().tree.find(folderId)?.childIds.length) revealFolder(folderId);
+  expandFolders([folderId]);
+}
+
 function beginItemDrag(item: Item): Drag {
   const { tree } = getLibrary();
   const items = withSelection(item);
@@ -115,9 +122,9 @@ function beginItemDrag(item: Item): Drag {
         rest.hasTicked = true;
         tick();
       }
-      if (!rest.hasOpened && target.zone === 'tree' && Date.now() - rest.since >= OPEN_AFTER_MS) {
+      if (!rest.hasOpened && Date.now() - rest.since >= OPEN_AFTER_MS) {
         rest.hasOpened = true;
-        if (!carriedIds.has(target.folderId)) expandFolders([target.folderId]);
+        if (!carriedIds.has(target.folderId)) springOpen(target);
       }
     },
     // The drop takes the lit target and does not look again, so the two cannot differ.
