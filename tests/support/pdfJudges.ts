@@ -16,11 +16,12 @@ const GRID = 24;
 const RIM = 2;
 
 /** The mean darkness, 0 to 255, of each colour channel in each cell. */
-function inkByCell({ width, height, data }) {
+function inkByCell({ width, height, data }, ignored) {
   const sums = new Float64Array(GRID * GRID * 3);
   const counts = new Float64Array(GRID * GRID);
   for (let y = RIM; y < height - RIM; y++)
     for (let x = RIM; x < width - RIM; x++) {
+      if (ignored?.(x / width, y / height)) continue;
       const cell = Math.floor((y * GRID) / height) * GRID + Math.floor((x * GRID) / width);
       counts[cell]++;
       for (let channel = 0; channel < 3; channel++)
@@ -32,11 +33,12 @@ function inkByCell({ width, height, data }) {
 /**
  * How two pictures of a page differ, or null when they show the same.
  * A blank page differs by all of the ink, and a missing image by much in a few cells.
+ * `ignored` picks out points, given as fractions of the page, that are not compared.
  */
-export function pictureDifference(actual, expected) {
+export function pictureDifference(actual, expected, ignored = undefined) {
   const shape = actual.width / actual.height / (expected.width / expected.height);
   if (Math.abs(shape - 1) > 0.02) return `the proportions differ by a factor of ${shape.toFixed(2)}`;
-  const [drawn, wanted] = [inkByCell(actual), inkByCell(expected)];
+  const [drawn, wanted] = [inkByCell(actual, ignored), inkByCell(expected, ignored)];
   const errors = drawn.map((ink, index) => Math.abs(ink - wanted[index]));
   const sum = (values) => values.reduce((total, value) => total + value, 0);
   const share = sum(errors) / Math.max(sum(wanted), 1);

@@ -72,14 +72,14 @@ export class Viewer {
     await this.app.finger.up();
   }
 
-  /** Fits the page being read, and waits until it looks as poppler draws it. */
-  async expectToShow(pdf, number) {
+  /** Fits the page being read, and waits until it looks as poppler draws it, apart from any `ignored` part. */
+  async expectToShow(pdf, number, ignored = undefined) {
     await this.app.button('Fit page').tap();
     await this.drawn(number);
     const box = await this.restingBox(number);
     const expected = popplerPicture(pdf, number, 2 * Math.max(box.width, box.height));
     await expect
-      .poll(async () => pictureDifference(await this.screenshot(box), expected), {
+      .poll(async () => pictureDifference(await this.screenshot(box), expected, ignored), {
         message: `page ${number}`,
       })
       .toBeNull();
