@@ -17,7 +17,7 @@ import { CellLayout, type Section, type Spacing } from './CellLayout';
 /** Cells are drawn this far beyond the view, and redrawn each time it has scrolled a step. */
 const OVERSCAN = 240;
 const STEP = 48;
-/** Scroll events arrive late, and within this time of our own scrolling they report where we were. */
+/** Scroll events arrive late, and within this time of a drag's scrolling they report where the list was. */
 const ECHO_MS = 120;
 
 export interface ListHandle {
@@ -85,14 +85,17 @@ export function VirtualList(props: VirtualListProps): ReactElement {
     const scrollTo = (wanted: number): boolean => {
       const y = Math.max(0, Math.min(wanted, maxOffset));
       if (y === offset()) return false;
-      position.current.setAt = Date.now();
       scroller.current?.scrollTo({ y, animated: false });
       follow(y);
       return true;
     };
     return {
       indexAt: ({ x, y }) => layout.indexAt({ x, y: y + offset() }),
-      scrollBy: (distance) => scrollTo(offset() + distance),
+      scrollBy(distance) {
+        const hasScrolled = scrollTo(offset() + distance);
+        if (hasScrolled) position.current.setAt = Date.now();
+        return hasScrolled;
+      },
       reveal(index) {
         if (!isReady || index < 0 || index >= layout.count) return;
         const { y, height } = layout.frameOf(index);
@@ -136,10 +139,7 @@ export function VirtualList(props: VirtualListProps): ReactElement {
         if (box.width > 0) setSize({ width: box.width, height: box.height });
       }}
       onScroll={({ nativeEvent }) => {
-        const { y } = nativeEvent.contentOffset;
-        const isEcho =
-          Date.now() - position.current.setAt < ECHO_MS && Math.abs(y - position.current.offset) < 2 * STEP;
-        if (!isEcho) follow(y);
+        if (Date.now() - position.current.setAt >= ECHO_MS) follow(nativeEvent.contentOffset.y);
       }}
     >
       <View role={role} aria-label={label} collapsable={false} style={{ height: layout.height }}>

@@ -16,7 +16,7 @@ import { withSelection } from '../store/selection';
 import { measureZones, zoneAt, type ZoneKind } from './dropZones';
 
 const OPEN_AFTER_MS = 600;
-/** Rows that rush past faster than this, in points a second, neither tick nor open. */
+/** Rows that rush past faster than this, in points a second, are no target: nobody can aim at them. */
 const RESTING_SPEED = 120;
 
 interface DropTarget {
@@ -109,14 +109,16 @@ function beginItemDrag(item: Item): Drag {
         if (hasScrolled) rest.since = Date.now();
       }
 
-      const folderId = zone?.folderAt({ x: point.x - zone.rect.x, y: point.y - zone.rect.y });
+      const folderId = isRushing
+        ? undefined
+        : zone?.folderAt({ x: point.x - zone.rect.x, y: point.y - zone.rect.y });
       if (folderId !== target?.folderId || (target && zone?.kind !== target.zone)) {
         target =
           zone && folderId !== undefined ? { zone: zone.kind, folderId, verdict: judge(folderId) } : null;
         rest = { since: Date.now(), hasTicked: false, hasOpened: false };
         useItemDrag.setState({ target });
       }
-      if (!target || isRushing) return;
+      if (!target) return;
 
       if (!rest.hasTicked && target.verdict.outcome === 'allowed') {
         rest.hasTicked = true;
