@@ -2,7 +2,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { Refusal } from './errors';
 import type { ItemKind } from './items';
-import { nameKey, splitExtension } from './nameKeys';
+import { nameKey, searchKey, splitExtension } from './nameKeys';
 
 /** In Unicode code points. */
 const NAME_LIMITS: Record<ItemKind, number> = { folder: 100, pdf: 150, image: 150 };
@@ -115,4 +115,9 @@ export class SiblingNames {
     this.add(free);
     return free;
   }
+}
+
+/** What a typed filter is matched by. Empty when there is nothing to match. */
+export function filterKey(typed: string): string {
+  return searchKey(tidyName(typed));
 }

@@ -105,3 +105,9 @@ export function nextToRestore(tree: FolderTree, entries: readonly Item[]): { now
     ? { now: [...entries], later: [] }
     : { now: entries.filter((entry) => !later.has(entry)), later: [...later] };
 }
+
+/** A deleted folder is one entry, whatever it holds. */
+export function countTrashEntries(tree: FolderTree): number {
+  const { childIds, folder } = tree.node(TRASH_ID);
+  return childIds.length + folder.documentCount;
+}

@@ -1,4 +1,5 @@
 import type { FolderTree } from './folderTree';
+import { ROOT_ID } from './items';
 import { searchKey } from './nameKeys';
 
 export interface TreeRows {
@@ -57,4 +58,8 @@ export function typeAheadMatch(
     // The root has no stored key.
     return (folder.searchKey || searchKey(folder.name)).startsWith(prefix);
   });
+}
+
+export function visibleRows(tree: FolderTree, openIds: ReadonlySet<string>): TreeRows {
+  return { tree, openIds, ids: tree.subtreeIds(ROOT_ID, (id) => openIds.has(id)) };
 }

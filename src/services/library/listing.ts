@@ -1,7 +1,6 @@
 import type { FolderTree } from '@/domain/folderTree';
 import { type Folder, type LibraryDocument, ROOT_ID, TRASH_ID } from '@/domain/items';
-import { searchKey } from '@/domain/nameKeys';
-import { tidyName } from '@/domain/names';
+import { filterKey } from '@/domain/names';
 import { type SortField, sortFolders, type SortOrder } from '@/domain/sorting';
 import type { Database, SqlValue } from '@/platform/database';
 
@@ -79,7 +78,7 @@ async function readFromTree(
   first: number,
   limit: number,
 ): Promise<Listing> {
-  const key = searchKey(tidyName(query.filter));
+  const key = filterKey(query.filter);
   const empty = {
     query,
     isFiltered: key !== '',

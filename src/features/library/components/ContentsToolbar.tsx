@@ -9,6 +9,7 @@ import { useLayout } from '@/components/useLayout';
 import { useTree } from '@/components/useTree';
 import { TRASH_ID } from '@/domain/items';
 import { SORT_FIELDS, type SortField, type SortOrder } from '@/domain/sorting';
+import { countTrashEntries } from '@/domain/trash';
 import { useSettings } from '@/services/settings';
 
 import { useBrowsing, useCurrentFolderId } from '../store/place';
@@ -91,19 +92,12 @@ function LibraryFilter(): ReactElement {
 }
 
 function ClearTrashButton(): ReactElement {
-  const { childIds, folder } = useTree().node(TRASH_ID);
+  const isEmpty = countTrashEntries(useTree()) === 0;
   const clear = (): void => {
     endSelecting();
     void clearTrash();
   };
-  return (
-    <Button
-      label="Clear trash"
-      variant="secondary"
-      disabled={childIds.length + folder.documentCount === 0}
-      onPress={clear}
-    />
-  );
+  return <Button label="Clear trash" variant="secondary" disabled={isEmpty} onPress={clear} />;
 }
 
 function ViewButtons(): ReactElement {

@@ -9,10 +9,10 @@ import type { ListHandle } from '@/components/list/VirtualList';
 import type { Point } from '@/components/measure';
 import { RADIUS, SHADOW, themedStyles, useTheme } from '@/components/theme';
 import { useTree } from '@/components/useTree';
-import type { FolderTree } from '@/domain/folderTree';
 import { countOf, formatNumber } from '@/domain/format';
-import { type Folder, ROOT_ID, TRASH_ID } from '@/domain/items';
-import type { TreeRows } from '@/domain/treeKeys';
+import { type Folder, TRASH_ID } from '@/domain/items';
+import { countTrashEntries } from '@/domain/trash';
+import { type TreeRows, visibleRows } from '@/domain/treeKeys';
 
 import { useDropZone } from '../drag/dropZones';
 import { liftItem, lightOf, useDropTarget, useItemDrag } from '../drag/itemDrag';
@@ -55,10 +55,6 @@ export function TreePane({ width, isDrawer }: { width: number; isDrawer?: boolea
   );
 }
 
-function visibleRows(tree: FolderTree, openIds: ReadonlySet<string>): TreeRows {
-  return { tree, openIds, ids: tree.subtreeIds(ROOT_ID, (id) => openIds.has(id)) };
-}
-
 function LibraryTree(): ReactElement {
   return <DraggableTree rows={visibleRows(useTree(), useOpenFolderIds())} />;
 }
@@ -99,12 +95,11 @@ function TrashButton(): ReactElement {
   const highlights = useHighlights();
   const theme = useTheme();
   const view = useRef<View>(null);
-  const trash = useTree().node(TRASH_ID);
+  const entries = countTrashEntries(useTree());
   const isCurrent = useCurrentFolderId() === TRASH_ID;
   const light = lightOf(useDropTarget('trash'), TRASH_ID);
   useDropZone('trash', view, { folderAt: () => TRASH_ID });
 
-  const entries = trash.childIds.length + trash.folder.documentCount;
   return (
     <View style={styles.footer}>
       <Pressable

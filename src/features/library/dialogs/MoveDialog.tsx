@@ -11,9 +11,8 @@ import { compareByName, type FolderTree } from '@/domain/folderTree';
 import { describeItems } from '@/domain/format';
 import { type ItemRef, ROOT_ID } from '@/domain/items';
 import { moveJudge } from '@/domain/moves';
-import { searchKey } from '@/domain/nameKeys';
-import { tidyName } from '@/domain/names';
-import type { TreeRows } from '@/domain/treeKeys';
+import { filterKey } from '@/domain/names';
+import { type TreeRows, visibleRows } from '@/domain/treeKeys';
 import { getLibrary } from '@/services/library';
 
 import { FilterField } from '../components/FilterField';
@@ -30,12 +29,11 @@ export async function askWhereToMove(items: readonly ItemRef[]): Promise<void> {
 }
 
 function rowsFor(tree: FolderTree, openIds: ReadonlySet<string>, key: string): TreeRows {
-  const ids = key
-    ? tree
-        .search(ROOT_ID, key)
-        .sort(compareByName)
-        .map(({ id }) => id)
-    : tree.subtreeIds(ROOT_ID, (id) => openIds.has(id));
+  if (!key) return visibleRows(tree, openIds);
+  const ids = tree
+    .search(ROOT_ID, key)
+    .sort(compareByName)
+    .map(({ id }) => id);
   return { tree, ids, openIds };
 }
 
@@ -55,7 +53,7 @@ function MoveDialog({
     () => new Set([...ancestorIds(tree, chosenId), chosenId]),
   );
 
-  const key = searchKey(tidyName(filter));
+  const key = filterKey(filter);
   const rows = rowsFor(tree, openIds, key);
   const judge = moveJudge(tree, items);
 
