@@ -12,10 +12,16 @@ import { ToastHost } from '@/components/overlay/Toast';
 import type { Routes } from '@/components/routes';
 import { SystemTheme, useTheme } from '@/components/theme';
 import { EditorScreen } from '@/features/editor';
+import { FiltersScreen } from '@/features/filters';
 import { ImageViewerScreen } from '@/features/imageViewer';
 import { LibraryScreen } from '@/features/library';
+import { MergeScreen } from '@/features/merge';
+import { OrganizerScreen } from '@/features/organizer';
+import { ResizeScreen } from '@/features/resize';
 import { SettingsScreen } from '@/features/settings';
+import { SignaturesScreen } from '@/features/signatures';
 import { StartUp } from '@/features/startUp';
+import { WebCaptureScreen } from '@/features/webCapture';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -31,6 +37,12 @@ function Screens(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen name="Organizer" component={OrganizerScreen} />
+        <Stack.Screen name="Filters" component={FiltersScreen} />
+        <Stack.Screen name="Resize" component={ResizeScreen} />
+        <Stack.Screen name="Merge" component={MergeScreen} />
+        <Stack.Screen name="WebCapture" component={WebCaptureScreen} />
+        <Stack.Screen name="Signatures" component={SignaturesScreen} />
         <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>

@@ -4,6 +4,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type Routes = {
   Library: undefined;
   Editor: { documentId: string };
+  /** These three work on the document that the editor has open. `pageId` is the page that was being read. */
+  Organizer: { pageId: string };
+  Filters: { pageId: string };
+  Resize: undefined;
+  Merge: { documentIds: string[]; folderId: string };
+  WebCapture: { folderId: string };
+  Signatures: undefined;
   ImageViewer: { documentId: string };
   Settings: undefined;
 };

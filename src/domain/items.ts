@@ -63,6 +63,8 @@ export interface Folder extends Stored {
 /** What describes a document's stored bytes. Paths are relative to the app's document directory. */
 export interface DocumentFile {
   filePath: string;
+  /** The same pages without the annotations that are drawn into the file. Null when it has none. */
+  basePath: string | null;
   /** Where the thumbnail is kept once it has been drawn. */
   thumbnailPath: string;
   sizeBytes: number;

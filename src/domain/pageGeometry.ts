@@ -68,14 +68,18 @@ export function mapPoint([a, b, c, d, e, f]: Matrix, { x, y }: Point): Point {
 
 /** For matrices that turn by right angles, as both of the above do. */
 export function mapRect(matrix: Matrix, rect: Rect): Rect {
-  const from = mapPoint(matrix, rect);
-  const to = mapPoint(matrix, { x: rect.x + rect.width, y: rect.y + rect.height });
-  return {
-    x: Math.min(from.x, to.x),
-    y: Math.min(from.y, to.y),
-    width: Math.abs(to.x - from.x),
-    height: Math.abs(to.y - from.y),
-  };
+  const farCorner = { x: rect.x + rect.width, y: rect.y + rect.height };
+  return boundsOf([mapPoint(matrix, rect), mapPoint(matrix, farCorner)]);
+}
+
+/** The smallest rectangle that holds the points. There must be at least one. */
+export function boundsOf(points: readonly Point[]): Rect {
+  let [left, bottom, right, top] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    [left, right] = [Math.min(left, x), Math.max(right, x)];
+    [bottom, top] = [Math.min(bottom, y), Math.max(top, y)];
+  }
+  return { x: left, y: bottom, width: right - left, height: top - bottom };
 }
 
 /** The same shape in whole pixels, with its longer side as given. */

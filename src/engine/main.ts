@@ -6,8 +6,10 @@ import { viewSize, withLongSide } from '@/domain/pageGeometry';
 import { drawPage, geometryOf } from './drawing';
 import { serve } from './host';
 import { briefly, closeFile, keptOpen } from './openFiles';
+import { runJob } from './runJob';
 import { scheduled } from './scheduler';
 import { textRunsOf } from './text';
+import { textEditHandlers } from './textEdits';
 
 serve({
   inspect: scheduled(({ path }) =>
@@ -33,6 +35,10 @@ serve({
   renderPage: scheduled((request, signal) =>
     keptOpen(request.path).usePage(request.pageIndex, (page) => drawPage(page, request, signal)),
   ),
-  extractText: scheduled(({ path, pageIndex }) => keptOpen(path).usePage(pageIndex, textRunsOf)),
+  extractText: scheduled(async ({ path, pageIndex, picture }) =>
+    picture ? [] : keptOpen(path).usePage(pageIndex, textRunsOf),
+  ),
   close: async ({ path }) => closeFile(path),
+  runJob: ({ jobId, ...request }, { signal }) => runJob(request, signal, jobId),
+  ...textEditHandlers,
 });

@@ -1,8 +1,7 @@
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import type { Matrix } from '@/domain/pageGeometry';
-
-import type { TextRun } from './protocol';
+import type { TextRun } from '@/domain/textRuns';
 
 /** For fonts that do not state theirs, as fractions of the size. */
 const USUAL_ASCENT = 0.8;

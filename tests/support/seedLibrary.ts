@@ -40,6 +40,7 @@ async function buildDatabase(paths, now, sizeBytes) {
       id: randomUUID(),
       kind: 'pdf',
       sizeBytes,
+      basePath: null,
       pageCount: 1,
       isProtected: false,
       source: 'import',

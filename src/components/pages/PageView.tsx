@@ -2,6 +2,7 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import type { PlanPage } from '@/domain/editPlan';
 import { mapRect, type Rect } from '@/domain/pageGeometry';
 
 import { Button } from '../Button';
@@ -9,7 +10,7 @@ import { Label } from '../Label';
 import { RADIUS, themedStyles } from '../theme';
 import { PagePicture, ScaledLayer } from './PagePicture';
 import { cameraOf, type Rig } from './rig';
-import type { CanvasPage, PageOverlayProps } from './types';
+import type { PageOverlayProps } from './types';
 import type { Measures } from './useMeasures';
 import { useMeasuring } from './useMeasuring';
 
@@ -17,7 +18,7 @@ import { useMeasuring } from './useMeasuring';
 const PAPER = '#FFFFFF';
 
 interface PageViewProps {
-  page: CanvasPage;
+  page: PlanPage;
   number: number;
   /** In stack space. */
   rect: Rect;

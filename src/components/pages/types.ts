@@ -1,22 +1,13 @@
 import type { ComponentType, Ref } from 'react';
 
 import type { Fit } from '@/domain/camera';
+import type { PlanPage } from '@/domain/editPlan';
 import type { StrokePhase } from '@/domain/fingers';
-import type { PageGeometry, Point, Rect, Rotation } from '@/domain/pageGeometry';
-import type { PageSource } from '@/services/engine';
-
-export interface CanvasPage {
-  /** Stays the same when the page moves or turns. */
-  id: string;
-  /** A page of a stored file, or the geometry of a blank one. */
-  source: PageSource | { blank: PageGeometry };
-  /** Added to the source's own rotation. */
-  rotation: Rotation;
-}
+import type { PageGeometry, Point, Rect } from '@/domain/pageGeometry';
 
 /** An overlay fills a view of `viewSize(geometry, scale)`, and `pageToView(geometry, scale)` maps into it. */
 export interface PageOverlayProps {
-  page: CanvasPage;
+  page: PlanPage;
   /** With the extra rotation included. */
   geometry: PageGeometry;
   scale: number;
@@ -27,7 +18,7 @@ export interface PageOverlayProps {
 /** A step of one finger's stroke. `point` is in the page space of the page where it began, and may leave that page. */
 export interface ToolEvent {
   phase: StrokePhase;
-  page: CanvasPage;
+  page: PlanPage;
   point: Point;
 }
 
@@ -48,7 +39,7 @@ export interface PageCanvasHandle {
 export interface PageCanvasProps {
   ref?: Ref<PageCanvasHandle>;
   /** At least one. */
-  pages: readonly CanvasPage[];
+  pages: readonly PlanPage[];
   Overlay?: ComponentType<PageOverlayProps>;
   /** While this is given, one finger belongs to it. Two fingers still scroll and zoom. */
   onTool?(event: ToolEvent): void;

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { aim, centreOf, fittingZoom, fromRow, steppedZoom, zoomedAround } from '@/domain/camera';
+import type { PlanPage } from '@/domain/editPlan';
 import { mapRect, pageToView, type Rect, type Size } from '@/domain/pageGeometry';
 import { PAGE_GAP, pageRect } from '@/domain/pageStack';
 
 import { cameraOf, leastZoomOf, place } from './rig';
-import type { CanvasPage, PageCanvasHandle } from './types';
+import type { PageCanvasHandle } from './types';
 import type { Measures } from './useMeasures';
 import type { StackView } from './useStack';
 
@@ -16,7 +17,7 @@ interface Target {
 
 /** The camera moves that the canvas's owner can ask for. */
 export function useCommands(
-  pages: readonly CanvasPage[],
+  pages: readonly PlanPage[],
   measures: Measures,
   viewport: Size,
   { stack, rig, pageIndex }: StackView,

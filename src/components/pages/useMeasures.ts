@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
+import type { PlanPage } from '@/domain/editPlan';
 import { Cancelled, messageOf } from '@/domain/errors';
 import { type PageGeometry, rotated, type Size, viewSize } from '@/domain/pageGeometry';
 import { measurePage } from '@/services/engine';
-
-import type { CanvasPage } from './types';
 
 const A4: Size = { width: 595, height: 842 };
 
@@ -13,15 +12,15 @@ type Measure = { geometry: PageGeometry; failure?: never } | { geometry?: never;
 /** What is known of the pages' geometry. A page is measured only when it comes near the screen. */
 export interface Measures {
   /** With the page's extra rotation. Undefined until the page has been measured or has failed. */
-  of(page: CanvasPage): Measure | undefined;
+  of(page: PlanPage): Measure | undefined;
   /** A page that has not been measured is taken to be like the first that was. */
-  sizeOf(page: CanvasPage): Size;
+  sizeOf(page: PlanPage): Size;
   /** Never rejects: a failure is recorded as the page's measure. */
-  take(page: CanvasPage, signal?: AbortSignal): Promise<void>;
+  take(page: PlanPage, signal?: AbortSignal): Promise<void>;
   forgetFailures(): void;
 }
 
-function keyOf({ source }: CanvasPage): string {
+function keyOf({ source }: PlanPage): string {
   return 'blank' in source ? '' : `${source.pageIndex} ${source.path}`;
 }
 
@@ -29,11 +28,11 @@ export function useMeasures(): Measures {
   const [known, setKnown] = useState<ReadonlyMap<string, Measure>>(new Map());
   const [usualSize, setUsualSize] = useState<Size | null>(null);
 
-  const of = (page: CanvasPage): Measure | undefined => {
+  const of = (page: PlanPage): Measure | undefined => {
     const measure = 'blank' in page.source ? { geometry: page.source.blank } : known.get(keyOf(page));
     return measure?.geometry ? { geometry: rotated(measure.geometry, page.rotation) } : measure;
   };
-  const record = (page: CanvasPage, measure: Measure): void =>
+  const record = (page: PlanPage, measure: Measure): void =>
     setKnown((before) => new Map(before).set(keyOf(page), measure));
 
   return {

@@ -1,12 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { CanvasPage } from './types';
+import type { PlanPage } from '@/domain/editPlan';
+
 import type { Measures } from './useMeasures';
 
 /** Has the page measured, unless the caller goes away first. */
-export function useMeasuring(page: CanvasPage | undefined, measures: Measures): void {
+export function useMeasuring(page: PlanPage | undefined, measures: Measures): void {
   const unmeasured = page && !measures.of(page) ? page : undefined;
-  const take = useEffectEvent((wanted: CanvasPage, signal: AbortSignal) => measures.take(wanted, signal));
+  const take = useEffectEvent((wanted: PlanPage, signal: AbortSignal) => measures.take(wanted, signal));
   useEffect(() => {
     if (!unmeasured) return;
     const work = new AbortController();

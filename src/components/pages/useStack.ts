@@ -1,11 +1,11 @@
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 
 import { areaShown, type Camera, fittingZoom, fromRow, leastZoomFor } from '@/domain/camera';
+import type { PlanPage } from '@/domain/editPlan';
 import type { Size } from '@/domain/pageGeometry';
 import { currentPage, PAGE_GAP, pageRect, type PageStack, pinned, stackPages } from '@/domain/pageStack';
 
 import { type Rig, useRig } from './rig';
-import type { CanvasPage } from './types';
 import type { Measures } from './useMeasures';
 
 /** Tiles are drawn anew once the zoom has rested this long. */
@@ -22,7 +22,7 @@ export interface StackView {
 }
 
 /** Lays the pages out and follows the camera over them. It starts on the first page, fitted to the width. */
-export function useStack(pages: readonly CanvasPage[], measures: Measures, viewport: Size): StackView {
+export function useStack(pages: readonly PlanPage[], measures: Measures, viewport: Size): StackView {
   // Memoised by hand, as the only work here that grows with the document.
   const unpinned = useMemo(() => stackPages(pages.map(measures.sizeOf)), [pages, measures]);
 

@@ -1,10 +1,9 @@
-import type { PageGeometry, Point, Rect, Rotation, Size } from '@/domain/pageGeometry';
+import type { PageSource } from '@/domain/editPlan';
+import type { PageGeometry, Rect, Rotation, Size } from '@/domain/pageGeometry';
+import type { TextRun } from '@/domain/textRuns';
 
-/** A page of a stored file. A file never changes under its path, so the engine may keep it open. */
-export interface PageSource {
-  path: string;
-  pageIndex: number;
-}
+import type { JobRequest } from './jobs';
+import type { TextEditCalls } from './textEdits';
 
 export interface RenderRequest extends PageSource {
   /** Added to the page's own rotation. */
@@ -15,25 +14,6 @@ export interface RenderRequest extends PageSource {
   tile?: Rect;
 }
 
-/** Text on one baseline in one font. All measures are in page space. */
-export interface TextRun {
-  text: string;
-  /** Where the baseline starts. */
-  origin: Point;
-  /** The direction in which the run advances, in radians anticlockwise. */
-  angle: number;
-  /** The distance that it advances. */
-  length: number;
-  fontSize: number;
-  /** How far the glyphs reach to the left of that direction (up, for upright text), and to its right. */
-  ascent: number;
-  descent: number;
-  /** "serif", "sans-serif" or "monospace". */
-  fontFamily: string;
-  isRightToLeft: boolean;
-  endsLine: boolean;
-}
-
 export interface PdfSummary {
   pageCount: number;
   /** It opens without a password, but is encrypted. */
@@ -41,13 +21,15 @@ export interface PdfSummary {
 }
 
 /** What the app asks of the engine. Bytes travel as base64. */
-export type EngineCalls = {
+export type EngineCalls = TextEditCalls & {
   inspect(input: { path: string }): PdfSummary;
   renderThumbnail(input: { path: string; longSide: number }): { jpeg: string };
   measurePage(input: PageSource): PageGeometry;
   renderPage(input: RenderRequest): { jpeg: string };
   extractText(input: PageSource): TextRun[];
   close(input: { path: string }): void;
+  /** Runs one of the `WriterJobs`. Its calls to the app carry `jobId`. */
+  runJob(input: JobRequest & { jobId: number }): unknown;
 };
 
 /** What the engine asks of the app. */
@@ -58,6 +40,9 @@ export type HostCalls = {
   broken(input: null): void;
   sizeOf(input: { path: string }): number;
   read(input: { path: string; offset: number; length: number }): string;
+  /** The next part of a file that the job was given to write. */
+  write(input: { jobId: number; path: string; chunk: string; isLast: boolean }): void;
+  report(input: { jobId: number; fractionDone: number }): void;
 };
 
 /** Most urgent first. */

@@ -5,6 +5,8 @@ import { type CallOptions, Channel, type EngineCalls, type HostCalls } from '@/e
 import type { EngineLink } from '@/platform/enginePage';
 import type { FileStore } from '@/platform/fileStore';
 
+import { jobHandlers } from './runningJobs';
+
 /** A page that says nothing for this long while calls wait has hung, or has died unannounced. */
 const SILENCE_LIMIT_SECONDS = 45;
 
@@ -39,6 +41,7 @@ export class EngineConnection implements EngineLink {
           return size;
         },
         read: async ({ path, offset, length }) => fromByteArray(await files.read(path, offset, length)),
+        ...jobHandlers,
       },
     );
   }

@@ -1,13 +1,27 @@
 import { toByteArray } from 'base64-js';
 import { create } from 'zustand';
 
+import type { PageSource } from '@/domain/editPlan';
 import type { PageGeometry } from '@/domain/pageGeometry';
-import type { CallOptions, PageSource, PdfSummary, RenderRequest, TextRun } from '@/engine/protocol';
+import type { Task } from '@/domain/task';
+import type { TextRun } from '@/domain/textRuns';
+import type {
+  CallOptions,
+  JobInput,
+  JobName,
+  JobOutput,
+  JobRequest,
+  PdfSummary,
+  RenderRequest,
+  TextEditCheck,
+  TextEditRequest,
+} from '@/engine/protocol';
 import { files } from '@/platform/files';
 
 import { EngineConnection } from './connection';
+import { asRunningJob } from './runningJobs';
 
-export type { PageSource, Priority, RenderRequest } from '@/engine/protocol';
+export type { Priority, RenderRequest } from '@/engine/protocol';
 
 /** The page that the host keeps loaded. There is none until the first call, nor after a death until the next. */
 export const useEngine = create<{ connection: EngineConnection | null }>(() => ({ connection: null }));
@@ -50,6 +64,24 @@ export async function renderPage(request: RenderRequest, options?: Partial<CallO
 
 export function extractText(page: PageSource, options?: Partial<CallOptions>): Promise<TextRun[]> {
   return engine().call('extractText', page, options);
+}
+
+/** Throws a Refusal with the reason when the run cannot be removed, or the new text cannot be drawn. */
+export function checkTextEdit(request: TextEditRequest, signal?: AbortSignal): Promise<TextEditCheck> {
+  return engine().call('checkTextEdit', request, { signal });
+}
+
+/** The job may write `outputPaths` and no other file. When this settles, nothing more is written. */
+export function runJob<Name extends JobName>(
+  name: Name,
+  input: JobInput<Name>,
+  outputPaths: readonly string[],
+  task: Task,
+): Promise<JobOutput<Name>> {
+  const request = { name, input } as JobRequest;
+  return asRunningJob(files, outputPaths, task, (jobId) =>
+    engine().call('runJob', { ...request, jobId }, { signal: task.signal }),
+  ) as Promise<JobOutput<Name>>;
 }
 
 /** Frees what the calls on a file's pages have kept. An engine that dies meanwhile has freed it too. */

@@ -27,6 +27,7 @@ import type { Database } from '@/platform/database';
 import { duplicateItem } from './duplicate';
 import { type Facilities, LibraryStorage } from './LibraryStorage';
 import { freeNameIn, namesAtDestinations, relocateUnderFreeNames } from './naming';
+import { type PageRecords, readPageRecords, replacePageRecords } from './pageRecords';
 import { newDocumentPaths } from './paths';
 import { purgeEntries } from './purge';
 import { readAll, readDocuments, readDocumentsWhere, readExistingItems, readItem, readItems } from './reads';
@@ -37,7 +38,8 @@ import type { Transaction } from './Transaction';
 
 type NewDocument = Pick<LibraryDocument, 'parentId' | 'name' | 'kind'> &
   Partial<Pick<LibraryDocument, 'source' | 'sourceUrl'>>;
-type FileFacts = Pick<DocumentFile, 'pageCount' | 'isProtected'>;
+type FileFacts = Pick<DocumentFile, 'pageCount' | 'isProtected'> &
+  Partial<Pick<DocumentFile, 'basePath'>> & { records?: PageRecords };
 
 /** Everything that can be done to folders and documents. Each operation happens whole or not at all. */
 export class Library extends LibraryStorage {
@@ -79,6 +81,10 @@ export class Library extends LibraryStorage {
 
   documentsIn(folderIds: readonly string[]): Promise<LibraryDocument[]> {
     return this.read((database) => readDocumentsWhere(database, 'parent_id', folderIds));
+  }
+
+  pageRecordsOf(documentId: string): Promise<PageRecords> {
+    return this.read((database) => readPageRecords(database, documentId));
   }
 
   /** The name that `createFolder` would give now. */
@@ -179,6 +185,7 @@ export class Library extends LibraryStorage {
         id: uuid(),
         kind,
         filePath,
+        basePath: facts.basePath ?? null,
         sizeBytes,
         pageCount: facts.pageCount,
         isProtected: facts.isProtected,
@@ -188,6 +195,7 @@ export class Library extends LibraryStorage {
         updatedAt: transaction.now,
       };
       await transaction.addDocuments([added]);
+      if (facts.records) await replacePageRecords(transaction, added.id, facts.records);
       return added;
     });
   }

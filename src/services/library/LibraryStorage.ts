@@ -35,6 +35,7 @@ export class LibraryStorage {
   private readonly database: Database;
   private lastTurn: Promise<unknown> = Promise.resolve();
   private isBallastSpent = false;
+  private readonly holds = new Set<ReadonlySet<string>>();
 
   constructor({ database, files, now }: Facilities, tree: FolderTree) {
     this.database = database;
@@ -97,6 +98,15 @@ export class LibraryStorage {
     }
   }
 
+  /** Loose files in `paths`, now or later, are not deleted until the function that this returns is called. */
+  holdFiles(paths: ReadonlySet<string>): () => Promise<void> {
+    this.holds.add(paths);
+    return () => {
+      this.holds.delete(paths);
+      return this.deleteLooseFiles([...paths]);
+    };
+  }
+
   /** Deletes those of `paths` that are marked loose. What cannot be deleted now stays marked for the next start. */
   async deleteLooseFiles(paths: readonly string[]): Promise<void> {
     try {
@@ -105,6 +115,7 @@ export class LibraryStorage {
       );
       const deleted: string[] = [];
       for (const path of loose) {
+        if ([...this.holds].some((held) => held.has(path))) continue;
         await this.files.remove(path).then(
           () => deleted.push(path),
           () => undefined,
@@ -115,6 +126,11 @@ export class LibraryStorage {
     } catch {
       // The change itself is complete, so there is nothing to report.
     }
+  }
+
+  /** Removed rows stay in the log. If it cannot be emptied now, later writes overwrite it. */
+  async emptyLog(): Promise<void> {
+    await this.read((database) => database.execute('PRAGMA wal_checkpoint(TRUNCATE)')).catch(() => undefined);
   }
 
   protected async restoreBallast(): Promise<void> {

@@ -1,4 +1,4 @@
-import type { FolderColor, ItemKind, LibraryDocument, Placement } from '@/domain/items';
+import type { DocumentFile, FolderColor, ItemKind, LibraryDocument, Placement } from '@/domain/items';
 import { nameKey, searchKey, sortKey } from '@/domain/nameKeys';
 import { livePlacement, type Relocation } from '@/domain/placement';
 import type { NewFolder } from '@/domain/trash';
@@ -18,6 +18,22 @@ function placementRow({ parentId, name, deletedAt, origin }: Placement, kind: It
     deleted_at: deletedAt,
     origin: origin && JSON.stringify(origin),
   };
+}
+
+function fileRow(file: DocumentFile): Row {
+  return {
+    file_path: file.filePath,
+    base_path: file.basePath,
+    thumbnail_path: file.thumbnailPath,
+    size_bytes: file.sizeBytes,
+    page_count: file.pageCount,
+    is_protected: Number(file.isProtected),
+  };
+}
+
+/** The files that hold a document's pages. */
+export function pageFilesOf({ filePath, basePath }: Pick<DocumentFile, 'filePath' | 'basePath'>): string[] {
+  return basePath ? [filePath, basePath] : [filePath];
 }
 
 /** The writes of one change to the library. It notes which folders they touch, for the tree to follow. */
@@ -77,18 +93,24 @@ export class Transaction {
         id: added.id,
         ...placementRow(added, added.kind),
         kind: added.kind,
-        file_path: added.filePath,
-        thumbnail_path: added.thumbnailPath,
-        size_bytes: added.sizeBytes,
-        page_count: added.pageCount,
-        is_protected: Number(added.isProtected),
+        ...fileRow(added),
         source: added.source,
         source_url: added.sourceUrl,
         created_at: added.createdAt,
         updated_at: added.updatedAt,
       })),
     );
-    await this.keepFiles(documents.map((added) => added.filePath));
+    await this.keepFiles(documents.flatMap(pageFilesOf));
+  }
+
+  /** Switches a document to new files. Returns its old ones, of which those that it no longer uses are now loose. */
+  async replaceFiles(before: LibraryDocument, file: DocumentFile): Promise<string[]> {
+    this.touchedFolderIds.add(before.parentId);
+    await this.update('documents', [{ id: before.id, ...fileRow(file), updated_at: this.now }]);
+    const oldPaths = [...pageFilesOf(before), before.thumbnailPath];
+    await this.loosenFiles(oldPaths);
+    await this.keepFiles(pageFilesOf(file));
+    return oldPaths;
   }
 
   async relocate(relocations: readonly Relocation[]): Promise<void> {
@@ -117,12 +139,36 @@ export class Transaction {
     const doomed = `documents WHERE parent_id ${IN_LIST} OR id ${IN_LIST}`;
     const lists = [JSON.stringify(folderIds), JSON.stringify(documents.map(({ id }) => id))];
     const paths = (
-      await readAll<string[]>(this.database, 'json_array(file_path, thumbnail_path)', doomed, lists)
-    ).flat();
+      await readAll<string[]>(
+        this.database,
+        'json_array(file_path, ifnull(base_path, file_path), thumbnail_path)',
+        doomed,
+        lists,
+      )
+    ).flatMap((ofDocument) => [...new Set(ofDocument)]);
+    const images = await this.imagesIn(`SELECT id FROM ${doomed}`, lists);
     await this.loosenFiles(paths);
     await this.database.query(`DELETE FROM ${doomed}`, lists);
     await this.database.query(`DELETE FROM folders WHERE id ${IN_LIST}`, lists.slice(0, 1));
-    return paths;
+    await this.loosenUnusedImages(images);
+    return [...paths, ...images];
+  }
+
+  /** The signature images that are placed in the documents whose ids `idQuery` selects. */
+  imagesIn(idQuery: string, values: readonly SqlValue[]): Promise<string[]> {
+    const placed = `annotations WHERE image_path IS NOT NULL AND document_id IN (${idQuery})`;
+    return readAll(this.database, 'image_path', placed, values);
+  }
+
+  /** A signature's image is shared by the saved signature and every annotation made from it, and goes with the last. */
+  async loosenUnusedImages(paths: readonly string[]): Promise<void> {
+    if (paths.length === 0) return;
+    await this.database.query(
+      `INSERT OR IGNORE INTO loose_files SELECT value FROM json_each(?)
+       WHERE value NOT IN (SELECT image_path FROM signatures)
+         AND NOT EXISTS (SELECT 1 FROM annotations WHERE image_path = value)`,
+      [JSON.stringify(paths)],
+    );
   }
 
   /** Marks files that no record needs. They are the only files that the app ever deletes. */

@@ -8,8 +8,10 @@ import type { NewFolder } from '@/domain/trash';
 
 import type { LibraryStorage } from './LibraryStorage';
 import { freeNameIn } from './naming';
-import { newDocumentPaths } from './paths';
+import { copyPageRecords } from './pageRecords';
+import { newBasePath, newDocumentPaths } from './paths';
 import { readDocumentsWhere, readItem } from './reads';
+import { pageFilesOf } from './Transaction';
 
 /** Copies a document, or a folder with all that it holds, next to the original. Returns the copy's id and name. */
 export async function duplicateItem(
@@ -35,22 +37,29 @@ export async function duplicateItem(
   const copyId = (id: string): string => newIds.get(id) ?? id;
   const copies = documents.map((original) => ({
     original,
-    paths: newDocumentPaths(original.name, original.kind),
+    paths: {
+      ...newDocumentPaths(original.name, original.kind),
+      basePath: original.basePath && newBasePath(),
+    },
   }));
-  const totalBytes = documents.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  // A base is about as large as the file that was made from it.
+  const totalBytes = documents.reduce((sum, each) => sum + each.sizeBytes * pageFilesOf(each).length, 0);
 
   return storage.withNewFiles(
-    copies.map(({ paths }) => paths.filePath),
+    copies.flatMap(({ paths }) => pageFilesOf(paths)),
     totalBytes,
     async () => {
       // The queue stays free while the files are copied.
       for (const [index, { original, paths }] of copies.entries()) {
         stopIfCancelled(task.signal);
         task.report(index / copies.length, original.name);
-        await storage.files.copy(original.filePath, paths.filePath).catch(async (error: unknown) => {
-          if ((await storage.files.sizeOf(original.filePath)) !== null) throw error;
-          throw new Refusal(`"${original.name}" was changed or deleted before it could be copied`);
-        });
+        const copyFile = (from: string, to: string): Promise<void> =>
+          storage.files.copy(from, to).catch(async (error: unknown) => {
+            if ((await storage.files.sizeOf(from)) !== null) throw error;
+            throw new Refusal(`"${original.name}" was changed or deleted before it could be copied`);
+          });
+        await copyFile(original.filePath, paths.filePath);
+        if (original.basePath && paths.basePath) await copyFile(original.basePath, paths.basePath);
       }
       stopIfCancelled(task.signal);
       return storage.change(async (transaction) => {
@@ -71,6 +80,7 @@ export async function duplicateItem(
             createdAt: transaction.now,
           })),
         );
+        await copyPageRecords(transaction, new Map(documents.map(({ id }) => [id, copyId(id)])));
         return { id: copyId(item.id), name };
       });
     },

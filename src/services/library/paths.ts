@@ -14,3 +14,13 @@ export function newDocumentPaths(
     thumbnailPath: `thumbnails/${id}.jpg`,
   };
 }
+
+/** Apart from `documents/`, so that a lost database never brings one back as a document. */
+export function newBasePath(): string {
+  return `bases/${uuid()}.pdf`;
+}
+
+/** For a file that only an open document's plan uses. */
+export function newScratchPath(extension: 'pdf' | 'jpg' | 'png'): string {
+  return `scratch/${uuid()}.${extension}`;
+}

@@ -40,10 +40,7 @@ export async function purgeEntries(storage: LibraryStorage, choose: ChooseEntrie
     const paths = await storage.changeEvenIfFull((transaction) => remove(transaction, isWhole));
     if (!paths) return;
     await storage.deleteLooseFiles(paths);
-    // The log still holds the purged names. If it cannot be emptied now, later writes overwrite it.
-    await storage
-      .read((database) => database.execute('PRAGMA wal_checkpoint(TRUNCATE)'))
-      .catch(() => undefined);
+    await storage.emptyLog();
     await storage.read(() => storage.replaceSpentBallast());
   };
 

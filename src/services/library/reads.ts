@@ -19,7 +19,7 @@ const FOLDER = `json_object(${PLACEMENT_FIELDS}, 'kind', 'folder', 'color', colo
   'searchKey', search_key, 'documentCount', document_count, 'documentBytes', document_bytes)`;
 
 const DOCUMENT = `json_object(${PLACEMENT_FIELDS}, 'kind', kind, 'filePath', file_path,
-  'thumbnailPath', thumbnail_path, 'sizeBytes', size_bytes, 'pageCount', page_count,
+  'basePath', base_path, 'thumbnailPath', thumbnail_path, 'sizeBytes', size_bytes, 'pageCount', page_count,
   'isProtected', json(iif(is_protected, 'true', 'false')), 'source', source, 'sourceUrl', source_url)`;
 
 /** The value of `expression` for each row of `source`, in its order. */

@@ -65,6 +65,39 @@ const MIGRATIONS = [
    END;
 
    CREATE TABLE loose_files (path TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;`,
+
+  `ALTER TABLE documents ADD COLUMN base_path TEXT;
+
+   CREATE TABLE annotations (
+     id TEXT PRIMARY KEY NOT NULL,
+     document_id TEXT NOT NULL REFERENCES documents ON DELETE CASCADE,
+     position INTEGER NOT NULL,
+     page INTEGER NOT NULL,
+     type TEXT NOT NULL,
+     color TEXT NOT NULL,
+     details TEXT NOT NULL,
+     image_path TEXT,
+     created_at INTEGER NOT NULL
+   );
+   CREATE INDEX annotations_by_document ON annotations (document_id, position);
+   CREATE INDEX annotations_by_image ON annotations (image_path) WHERE image_path IS NOT NULL;
+
+   CREATE TABLE bookmarks (
+     id TEXT PRIMARY KEY NOT NULL,
+     document_id TEXT NOT NULL REFERENCES documents ON DELETE CASCADE,
+     page INTEGER NOT NULL,
+     label TEXT NOT NULL,
+     created_at INTEGER NOT NULL
+   );
+   CREATE INDEX bookmarks_by_document ON bookmarks (document_id);
+
+   CREATE TABLE signatures (
+     id TEXT PRIMARY KEY NOT NULL,
+     image_path TEXT NOT NULL,
+     width INTEGER NOT NULL,
+     height INTEGER NOT NULL,
+     created_at INTEGER NOT NULL
+   );`,
 ];
 
 export async function inTransaction<Result>(

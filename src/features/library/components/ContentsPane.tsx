@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import type { ScreenProps } from '@/components/routes';
 import { importInto } from '@/components/transfer';
 import { ROOT_ID, TRASH_ID } from '@/domain/items';
 import type { SortOrder } from '@/domain/sorting';
@@ -57,6 +59,7 @@ export function ContentsPane({ width }: { width: number }): ReactElement {
 }
 
 function NothingHere({ listing: { query, isFiltered } }: { listing: Listing }): ReactElement {
+  const navigation = useNavigation<ScreenProps<'Library'>['navigation']>();
   if (isFiltered) {
     const place = query.folderId === TRASH_ID ? 'in Trash' : 'in this folder or under it';
     return (
@@ -92,7 +95,12 @@ function NothingHere({ listing: { query, isFiltered } }: { listing: Listing }): 
         variant="gradient"
         onPress={() => void importInto(query.folderId)}
       />
-      <Button label="Web to PDF" icon="web" variant="gradient" disabled onPress={() => undefined} />
+      <Button
+        label="Web to PDF"
+        icon="web"
+        variant="gradient"
+        onPress={() => navigation.navigate('WebCapture', { folderId: query.folderId })}
+      />
     </EmptyState>
   );
 }

@@ -1,0 +1,13 @@
+import type { ComposeRequest } from '../protocol';
+import { assemble, serialize } from './assembly';
+import { flatten } from './flattening';
+import type { JobIo } from './io';
+
+export async function compose({ plan, outputPath, basePath }: ComposeRequest, io: JobIo): Promise<void> {
+  const { pdf, pages } = await assemble(plan, io);
+  io.report(0.4);
+  if (basePath) await io.write(basePath, await serialize(pdf));
+  io.report(0.6);
+  await flatten(pdf, pages, plan.annotations, io);
+  await io.write(outputPath, await serialize(pdf));
+}

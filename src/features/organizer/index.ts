@@ -1,0 +1,1 @@
+export { OrganizerScreen } from './screens/OrganizerScreen';

@@ -1,0 +1,1 @@
+export { ResizeScreen } from './screens/ResizeScreen';

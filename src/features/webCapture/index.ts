@@ -1,0 +1,1 @@
+export { WebCaptureScreen } from './screens/WebCaptureScreen';
