@@ -87,6 +87,8 @@ export const SHADOW = {
   floating: '0 8px 24px rgba(0, 0, 0, 0.25)',
 };
 export const TOUCH_TARGET = 44;
+/** Paper is white in the dark theme too. */
+export const PAPER = '#FFFFFF';
 
 const ThemeContext = createContext(light);
 

@@ -7,15 +7,12 @@ import { mapRect, type Rect } from '@/domain/pageGeometry';
 
 import { Button } from '../Button';
 import { Label } from '../Label';
-import { RADIUS, themedStyles } from '../theme';
+import { PAPER, RADIUS, themedStyles } from '../theme';
 import { PagePicture, ScaledLayer } from './PagePicture';
 import { cameraOf, type Rig } from './rig';
 import type { PageOverlayProps } from './types';
 import type { Measures } from './useMeasures';
 import { useMeasuring } from './useMeasuring';
-
-/** Paper is white in the dark theme too. */
-const PAPER = '#FFFFFF';
 
 interface PageViewProps {
   page: PlanPage;
