@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
+import { useHighlights } from '@/components/list/highlights';
 import { showMenu } from '@/components/overlay/Menu';
 import { RADIUS, TOUCH_TARGET, useTheme } from '@/components/theme';
 import { useTree } from '@/components/useTree';
@@ -12,7 +13,6 @@ import { type Folder, ROOT_ID } from '@/domain/items';
 import { useDropZone } from '../drag/dropZones';
 import { lightOf, useDropTarget } from '../drag/itemDrag';
 import { openFolder, useCurrentFolderId } from '../store/place';
-import { useHighlights } from './highlights';
 
 /** The path to the current folder. Beyond `maxParts`, the middle goes into a menu. */
 export function Breadcrumb({ maxParts }: { maxParts: number }): ReactElement {

@@ -3,6 +3,9 @@ import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import type { View } from 'react-native';
 
 import { DragSurface } from '@/components/drag/DragSurface';
+import { cellHeights, FACT_SEPARATOR, ItemCell } from '@/components/items/ItemCell';
+import { itemAt } from '@/components/items/useListing';
+import { factsOf, whereaboutsOf } from '@/components/items/wording';
 import { columnsFor, type Section } from '@/components/list/CellLayout';
 import { type ListHandle, VirtualList } from '@/components/list/VirtualList';
 import type { Point } from '@/components/measure';
@@ -17,20 +20,13 @@ import { useSettings } from '@/services/settings';
 
 import { useDropZone } from '../drag/dropZones';
 import { liftItem, lightOf, useDropTarget, useItemDrag } from '../drag/itemDrag';
-import { handleItemKey, showItemMenu } from '../itemMenu';
+import { actionsFor, handleItemKey, showItemMenu } from '../itemMenu';
 import { openFolder } from '../store/place';
 import { toggleSelected, useSelection, withSelection } from '../store/selection';
-import { factsOf, whereaboutsOf } from '../wording';
-import { cellHeights, FACT_SEPARATOR, ItemCell } from './ItemCell';
 
 const GRID_SPACING = { padding: 4, gap: 12, tail: 80 };
 const LIST_SPACING = { ...GRID_SPACING, gap: 8 };
 const MIN_WIDTH = { folder: 220, card: 170 };
-
-/** Undefined for a document outside the window that has been read. */
-function itemAt({ folders, documents, firstDocumentIndex }: Listing, index: number): Item | undefined {
-  return folders[index] ?? documents[index - folders.length - firstDocumentIndex];
-}
 
 interface ContentsListProps {
   listing: Listing;
@@ -116,7 +112,9 @@ export function ContentsList({ listing, onFirstIndexChange }: ContentsListProps)
                 isSelected={isSelecting ? selected.has(item.id) : undefined}
                 isCarried={carriedIds.has(item.id) || carriedIds.has(item.parentId)}
                 light={lightOf(target, item.id)}
+                actionsFor={actionsFor}
                 onPress={press}
+                onMenu={showItemMenu}
                 onFocus={noteFocus}
               />
             )

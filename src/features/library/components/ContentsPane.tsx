@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { useListing } from '@/components/items/useListing';
 import type { ScreenProps } from '@/components/routes';
 import { importInto } from '@/components/transfer';
 import { ROOT_ID, TRASH_ID } from '@/domain/items';
@@ -14,7 +15,6 @@ import { useSettings } from '@/services/settings';
 
 import { useBrowsing, useCurrentFolderId } from '../store/place';
 import { useSelection } from '../store/selection';
-import { useListing } from '../store/useListing';
 import { ContentsList } from './ContentsList';
 import { ContentsToolbar } from './ContentsToolbar';
 import { SelectionBar } from './SelectionBar';

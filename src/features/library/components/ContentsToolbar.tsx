@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { clearTrash } from '@/components/clearTrash';
+import { FilterField } from '@/components/FilterField';
 import type { IconName } from '@/components/Icon';
 import { showMenu } from '@/components/overlay/Menu';
 import { useLayout } from '@/components/useLayout';
@@ -15,7 +16,6 @@ import { useSettings } from '@/services/settings';
 import { useBrowsing, useCurrentFolderId } from '../store/place';
 import { endSelecting } from '../store/selection';
 import { Breadcrumb } from './Breadcrumb';
-import { FilterField } from './FilterField';
 
 const ONE_LINE_FROM = 720;
 const CONTROLS_WIDTH = 340;

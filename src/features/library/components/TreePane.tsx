@@ -27,7 +27,7 @@ import {
   useOpenFolderIds,
 } from '../store/place';
 import { FolderTreeView } from './FolderTreeView';
-import { useHighlights } from './highlights';
+import { useHighlights } from '@/components/list/highlights';
 
 const HANDLERS = {
   onPress: openFolder,

@@ -4,6 +4,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Label } from '@/components/Label';
+import { useHighlights } from '@/components/list/highlights';
+import { spokenActions } from '@/components/list/spokenActions';
 import { cellPosition } from '@/components/list/VirtualList';
 import type { Rect } from '@/components/measure';
 import type { MenuItem } from '@/components/overlay/Menu';
@@ -14,8 +16,6 @@ import { type Folder, ROOT_ID } from '@/domain/items';
 import { focusView, tabIndexFor } from '@/platform/input';
 
 import type { DropLight } from '../drag/itemDrag';
-import { useHighlights } from './highlights';
-import { spokenActions } from './spokenActions';
 
 const INDENT = { full: 20, squeezed: 6 };
 /** What a row needs besides its indent, for its controls and a readable name. */

@@ -2,6 +2,8 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { FilterField } from '@/components/FilterField';
+import { describeFolderPath } from '@/components/items/wording';
 import { Label } from '@/components/Label';
 import type { ListHandle } from '@/components/list/VirtualList';
 import { Dialog } from '@/components/overlay/Dialog';
@@ -15,12 +17,10 @@ import { filterKey } from '@/domain/names';
 import { type TreeRows, visibleRows } from '@/domain/treeKeys';
 import { getLibrary } from '@/services/library';
 
-import { FilterField } from '../components/FilterField';
 import { FolderTreeView } from '../components/FolderTreeView';
 import type { TreeRowState } from '../components/TreeRow';
 import { moveItems } from '../store/changes';
 import { ancestorIds } from '../store/place';
-import { describeFolderPath } from '../wording';
 import { askForNewFolder } from './NewFolderDialog';
 
 export async function askWhereToMove(items: readonly ItemRef[]): Promise<void> {

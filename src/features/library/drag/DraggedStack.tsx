@@ -1,42 +1,28 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { DragGhost } from '@/components/drag/DragGhost';
+import { DraggedCard } from '@/components/drag/DraggedCard';
+import { ItemTile } from '@/components/items/ItemTile';
 import { Label } from '@/components/Label';
-import { RADIUS, SHADOW, themedStyles } from '@/components/theme';
-import { useLayout } from '@/components/useLayout';
-import { countOf, formatNumber } from '@/domain/format';
+import { countOf } from '@/domain/format';
 import { getLibrary } from '@/services/library';
 
-import { ItemTile } from '../components/ItemTile';
 import { useItemDrag } from './itemDrag';
 
 /** The dragged items, saying what a drop would do, or why not. */
 export function DraggedStack(): ReactElement | null {
-  const styles = useStyles();
-  const { width, textScale } = useLayout();
   const lifted = useItemDrag((drag) => drag.lifted);
   const isRejected = useItemDrag((drag) => drag.isRejected);
   if (!lifted) return null;
   const { item, count } = lifted;
   return (
-    <DragGhost width={Math.min(280 * textScale, width - 16)} isShaking={isRejected}>
-      {count > 1 && <View style={[styles.card, styles.behind]} />}
-      <View style={styles.card}>
-        <ItemTile item={item} />
-        <View style={styles.text}>
-          <Label variant="row" numberOfLines={1}>
-            {count > 1 ? countOf(count, 'item') : item.name}
-          </Label>
-          <Outcome />
-        </View>
-      </View>
-      {count > 1 && (
-        <Label variant="label" color="onAccent" style={styles.count}>
-          {formatNumber(count)}
-        </Label>
-      )}
-    </DragGhost>
+    <DraggedCard
+      tile={<ItemTile item={item} />}
+      title={count > 1 ? countOf(count, 'item') : item.name}
+      count={count}
+      isShaking={isRejected}
+    >
+      <Outcome />
+    </DraggedCard>
   );
 }
 
@@ -57,31 +43,3 @@ function Outcome(): ReactElement {
     </Label>
   );
 }
-
-const useStyles = themedStyles((theme) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    padding: 10,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: theme.border,
-    backgroundColor: theme.card,
-    boxShadow: SHADOW.floating,
-  },
-  behind: { position: 'absolute', top: -6, bottom: 6, left: 6, right: -6, boxShadow: SHADOW.card },
-  text: { flex: 1, gap: 2 },
-  count: {
-    position: 'absolute',
-    top: -12,
-    left: -8,
-    minWidth: 26,
-    paddingHorizontal: 8,
-    paddingVertical: 4,
-    borderRadius: 13,
-    overflow: 'hidden',
-    textAlign: 'center',
-    backgroundColor: theme.accent,
-  },
-}));

@@ -1,3 +1,4 @@
+import { describeMove, describeRestore } from '@/components/items/wording';
 import { ask } from '@/components/overlay/Dialog';
 import { withProgress } from '@/components/overlay/progress';
 import { showError, showToast } from '@/components/overlay/Toast';
@@ -7,7 +8,6 @@ import { type ItemRef, TRASH_ID } from '@/domain/items';
 import type { Relocation } from '@/domain/placement';
 import { getLibrary } from '@/services/library';
 
-import { describeMove, describeRestore } from '../wording';
 import { deselect, endSelecting } from './selection';
 
 const UNDO_LIMIT = 50;

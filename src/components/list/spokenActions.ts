@@ -1,6 +1,6 @@
 import type { AccessibilityProps } from 'react-native';
 
-interface SpokenAction {
+export interface SpokenAction {
   label: string;
   /** The system's own name for the action, where it has one. */
   name?: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { TextField } from '@/components/TextField';
+import { Button } from './Button';
+import { TextField } from './TextField';
 
 export function FilterField({
   value,

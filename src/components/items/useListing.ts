@@ -2,9 +2,11 @@ import { startTransition, useEffect, useRef, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { messageOf } from '@/domain/errors';
-import { useTree } from '@/components/useTree';
+import type { Item } from '@/domain/items';
 import { getLibrary } from '@/services/library';
 import { type Listing, type ListingQuery, readListing } from '@/services/library/listing';
+
+import { useTree } from '../useTree';
 
 /** The window of documents in memory moves a step at a time, and reaches well past the view on both sides. */
 const WINDOW = { step: 30, size: 150 };
@@ -14,6 +16,11 @@ interface LiveListing {
   listing: Listing | undefined;
   problem: string | undefined;
   onFirstIndexChange(index: number): void;
+}
+
+/** Undefined for a document outside the window that has been read. */
+export function itemAt({ folders, documents, firstDocumentIndex }: Listing, index: number): Item | undefined {
+  return folders[index] ?? documents[index - folders.length - firstDocumentIndex];
 }
 
 /** Unchanged documents keep their identity, so that their cells are not drawn again. */

@@ -1,4 +1,4 @@
-import { themedStyles } from '@/components/theme';
+import { themedStyles } from '../theme';
 
 /** The states that every row, card and drop target shows in the same way. Each has a 2 pt border to colour. */
 export const useHighlights = themedStyles((theme) => ({

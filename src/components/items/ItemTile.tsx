@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '@/components/Icon';
-import { RADIUS, useTheme } from '@/components/theme';
-import { Thumbnail } from '@/components/Thumbnail';
 import type { Item } from '@/domain/items';
+
+import { IconTile } from '../Icon';
+import { RADIUS, useTheme } from '../theme';
+import { Thumbnail } from '../Thumbnail';
 
 /** The 44 pt picture that leads a row. */
 export function ItemTile({ item }: { item: Item }): ReactElement {
