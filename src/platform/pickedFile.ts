@@ -1,14 +1,14 @@
 import type { ByteSource } from '@/domain/bytes';
 
 /** The last lets a file without an extension be picked. */
-export const PICKABLE_TYPES = [
-  'application/pdf',
+export const IMAGE_TYPES = [
   'image/jpeg',
   'image/png',
   'image/heic',
   'image/heif',
   'application/octet-stream',
 ];
+export const PICKABLE_TYPES = ['application/pdf', ...IMAGE_TYPES];
 
 export interface OpenedFile extends ByteSource {
   /** An address that the image decoder can read. */

@@ -31,10 +31,10 @@ function toPickedFile({ name, size, uri }: DocumentPickerAsset): PickedFile {
 }
 
 /** Empty when the person picks nothing. */
-export async function pickFiles(): Promise<PickedFile[]> {
+export async function pickFiles(types: string[] = PICKABLE_TYPES): Promise<PickedFile[]> {
   // The picker's own copying takes every file at once, on the main thread, before any can be refused.
   const { assets } = await getDocumentAsync({
-    type: PICKABLE_TYPES,
+    type: types,
     multiple: true,
     copyToCacheDirectory: false,
   });

@@ -13,9 +13,9 @@ function toPickedFile(file: File, uri: string): PickedFile {
   };
 }
 
-export async function pickFiles(): Promise<PickedFile[]> {
+export async function pickFiles(types: string[] = PICKABLE_TYPES): Promise<PickedFile[]> {
   // Unless told not to, the picker reads every file whole into a data URL.
-  const { assets } = await getDocumentAsync({ type: PICKABLE_TYPES, multiple: true, base64: false });
+  const { assets } = await getDocumentAsync({ type: types, multiple: true, base64: false });
   return (assets ?? []).flatMap(({ file, uri }) => (file ? [toPickedFile(file, uri)] : []));
 }
 

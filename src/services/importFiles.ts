@@ -1,6 +1,6 @@
 import { type ByteSource, CHUNK_BYTES } from '@/domain/bytes';
 import { Cancelled, messageOf, Refusal } from '@/domain/errors';
-import { detectFileType, HEAD_BYTES, importedName } from '@/domain/fileType';
+import { detectFileType, type FileType, HEAD_BYTES, importedName } from '@/domain/fileType';
 import { formatSize, MEGABYTE } from '@/domain/format';
 import { checkImage, DAMAGED_IMAGE } from '@/domain/imageHeader';
 import type { LibraryDocument } from '@/domain/items';
@@ -39,7 +39,12 @@ async function convertHeic(file: OpenedFile): Promise<ByteSource> {
   return { size: jpeg.length, read: async (offset, length) => jpeg.slice(offset, offset + length) };
 }
 
-async function store(source: ByteSource, files: FileStore, path: string, task: Task): Promise<void> {
+export async function storeBytes(
+  source: ByteSource,
+  files: FileStore,
+  path: string,
+  task: Task,
+): Promise<void> {
   const writer = await files.create(path);
   try {
     for (let offset = 0; offset < source.size; offset += CHUNK_BYTES) {
@@ -57,12 +62,11 @@ async function store(source: ByteSource, files: FileStore, path: string, task: T
   }
 }
 
-async function importFile(
+/** What to store of a picked file, with a HEIC turned into a JPEG, or a Refusal with the reason against it. */
+export async function readPickedFile(
   library: Library,
-  parentId: string,
   picked: PickedFile,
-  task: Task,
-): Promise<LibraryDocument> {
+): Promise<{ type: Exclude<FileType, 'heic'>; content: ByteSource }> {
   // Opening may download or copy the file, so the size that the picker states is judged first.
   checkSize(picked.size ?? 0);
   await library.requireSpace(picked.size ?? 0);
@@ -79,13 +83,30 @@ async function importFile(
       throw new Refusal(DAMAGED_IMAGE);
     });
   }
-  const content = type === 'heic' ? await convertHeic(file) : file;
-  const name = importedName(picked.name, type === 'heic' ? 'jpeg' : type);
+  return type === 'heic' ? { type: 'jpeg', content: await convertHeic(file) } : { type, content: file };
+}
+
+export function discardPickedFile(picked: PickedFile): void {
+  try {
+    picked.discard();
+  } catch {
+    // The next start removes the copy, and the work that used it must go on.
+  }
+}
+
+async function importFile(
+  library: Library,
+  parentId: string,
+  picked: PickedFile,
+  task: Task,
+): Promise<LibraryDocument> {
+  const { type, content } = await readPickedFile(library, picked);
+  const name = importedName(picked.name, type);
   const kind = type === 'pdf' ? 'pdf' : 'image';
   return library.addDocument(
     { parentId, name, kind, source: 'import', estimatedBytes: content.size },
     async (path) => {
-      await store(content, library.files, path, task);
+      await storeBytes(content, library.files, path, task);
       const facts = kind === 'pdf' ? await inspectPdf(path) : { pageCount: null, isProtected: false };
       stopIfCancelled(task.signal);
       return facts;
@@ -112,11 +133,7 @@ export async function importFiles(
     } catch (error) {
       if (!(error instanceof Cancelled)) result.skipped.push({ name: picked.name, reason: messageOf(error) });
     }
-    try {
-      picked.discard();
-    } catch {
-      // The next start removes the copy, and the other files must still import.
-    }
+    discardPickedFile(picked);
   }
   return result;
 }
