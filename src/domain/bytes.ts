@@ -31,3 +31,13 @@ export function numberAt(bytes: Uint8Array, offset: number, length: number): num
   for (let index = 0; index < length; index++) value = value * 256 + (bytes[offset + index] ?? 0);
   return value;
 }
+
+export function joinBytes(parts: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
+  const joined = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    joined.set(part, offset);
+    offset += part.length;
+  }
+  return joined;
+}

@@ -36,7 +36,7 @@ async function readPng(source: ByteSource): Promise<Header | null> {
   };
 }
 
-function isFrameMarker(marker: number): boolean {
+export function isFrameMarker(marker: number): boolean {
   return marker >= 0xc0 && marker <= 0xcf && ![0xc4, 0xc8, 0xcc].includes(marker);
 }
 

@@ -31,7 +31,7 @@ const u16 = (value) => Buffer.from([value >> 8, value & 255]);
 const u32 = (value) => Buffer.concat([u16(value >>> 16), u16(value & 0xffff)]);
 const join = (parts) => Buffer.concat(parts.map((part) => Buffer.from(part, 'latin1')));
 
-function segment(marker, ...parts) {
+export function segment(marker, ...parts) {
   const body = join(parts);
   return Buffer.concat([Buffer.from([0xff, marker]), u16(body.length + 2), body]);
 }
