@@ -1,8 +1,12 @@
-import type { PDFDocument, PDFPage } from 'pdf-lib';
+import { type PDFDocument, PDFName, type PDFPage } from 'pdf-lib';
 
 import type { Annotation } from '@/domain/annotations';
+import { marksOf } from '@/domain/marks';
 
+import { OwnResources, resourcesOf, wrapContent } from '../content';
 import type { JobIo } from '../io';
+import { attachNote } from './attachNote';
+import { Painter } from './Painter';
 
 /** Draws the annotations into their pages, which are given by id, and removes the runs that text edits replace. */
 export async function flatten(
@@ -11,5 +15,24 @@ export async function flatten(
   annotations: readonly Annotation[],
   io: JobIo,
 ): Promise<void> {
-  if (annotations.length > 0) throw new Error('Not built');
+  const byPage = new Map<PDFPage, Annotation[]>();
+  for (const annotation of annotations) {
+    const page = pages.get(annotation.pageId);
+    if (!page) continue;
+    if (!byPage.has(page)) byPage.set(page, []);
+    byPage.get(page)?.push(annotation);
+  }
+
+  const painter = new Painter(pdf, io);
+  for (const [page, onPage] of byPage) {
+    const resources = new OwnResources(resourcesOf(page.node));
+    let drawing = '';
+    for (const annotation of onPage) {
+      for (const mark of marksOf(annotation)) drawing += await painter.paint(mark, resources);
+      if (annotation.type === 'note') attachNote(page, annotation);
+    }
+    page.node.set(PDFName.Resources, resources.dict);
+    wrapContent(page.node, '', drawing);
+  }
+  await painter.finish();
 }

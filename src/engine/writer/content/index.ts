@@ -1,0 +1,5 @@
+export { type Operand, type Operation, operationsIn, valueIn } from './operations';
+export { OwnResources } from './OwnResources';
+export { contentOf, decoded, resourcesOf, setContent } from './streams';
+export { wrapContent } from './wrapContent';
+export { operation, type Splice, spliced } from './writing';
