@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { NameDialog } from '@/components/overlay/NameDialog';
 import { showOverlay } from '@/components/overlay/overlays';
 import { showToast } from '@/components/overlay/Toast';
 import type { Folder } from '@/domain/items';
@@ -8,7 +9,6 @@ import { getLibrary } from '@/services/library';
 
 import { revealFolder } from '../store/place';
 import { ColorChoice } from './ColorDialog';
-import { NameDialog } from './NameDialog';
 
 /** Resolves with the new folder, or undefined when cancelled. */
 export async function askForNewFolder(parentId: string): Promise<Folder | undefined> {

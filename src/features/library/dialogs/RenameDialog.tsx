@@ -1,10 +1,10 @@
+import { NameDialog } from '@/components/overlay/NameDialog';
 import { showOverlay } from '@/components/overlay/overlays';
 import type { ItemRef } from '@/domain/items';
 import { splitExtension } from '@/domain/nameKeys';
 import { getLibrary } from '@/services/library';
 
 import { offerUndo } from '../store/changes';
-import { NameDialog } from './NameDialog';
 
 export function askForNewName(item: ItemRef): void {
   const library = getLibrary();

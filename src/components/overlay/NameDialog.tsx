@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { Dialog } from '@/components/overlay/Dialog';
-import { TextField } from '@/components/TextField';
 import { messageOf } from '@/domain/errors';
+
+import { TextField } from '../TextField';
+import { Dialog } from './Dialog';
 
 interface NameDialogProps {
   title: string;
