@@ -31,7 +31,7 @@ export interface PageGeometry {
 /** As in PDF and SVG: x' = a x + c y + e, and y' = b x + d y + f. */
 export type Matrix = readonly [a: number, b: number, c: number, d: number, e: number, f: number];
 
-export function rotated(page: PageGeometry, degrees: number): PageGeometry {
+export function rotated<Page extends { rotation: Rotation }>(page: Page, degrees: number): Page {
   return { ...page, rotation: ((((page.rotation + degrees) % 360) + 360) % 360) as Rotation };
 }
 
