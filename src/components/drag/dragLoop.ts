@@ -35,9 +35,13 @@ export function releasePointer(isDropped: boolean): void {
   current?.end(isDropped);
 }
 
+export function cancelDrag(): void {
+  current?.end(false);
+}
+
 /** Runs a drag until the pointer is released. Escape, Back, rotation and leaving the app cancel it. */
 export function startDrag(origin: Point, begin: () => Drag): void {
-  current?.end(false);
+  cancelDrag();
   const drag = begin();
   let point: Point | undefined;
   let lastTime: number | undefined;
@@ -49,7 +53,7 @@ export function startDrag(origin: Point, begin: () => Drag): void {
   });
 
   const cancel = (): boolean => {
-    current?.end(false);
+    cancelDrag();
     return true;
   };
   const { width } = Dimensions.get('window');

@@ -14,6 +14,14 @@ export interface Spacing {
   tail?: number;
 }
 
+/** A place between two cells. */
+export interface Gap {
+  /** Of the cell that follows it. */
+  index: number;
+  /** Along its middle, so it has no width in a grid and no height in a list. */
+  line: Rect;
+}
+
 interface PlacedSection extends Section {
   firstIndex: number;
   top: number;
@@ -59,8 +67,7 @@ export class CellLayout {
   }
 
   frameOf(index: number): Rect {
-    const section = this.sections.find(({ firstIndex, count }) => index < firstIndex + count);
-    if (!section) throw new RangeError(`There is no cell ${index}`);
+    const section = this.sectionOf(index);
     const position = index - section.firstIndex;
     return {
       x: this.spacing.padding + (position % section.columns) * section.stepX,
@@ -84,9 +91,32 @@ export class CellLayout {
     return position < section.count ? section.firstIndex + position : undefined;
   }
 
+  /** The gap nearest to a point, also from outside the cells. Undefined when there are none. */
+  gapAt({ x, y }: Point): Gap | undefined {
+    const last = this.count - 1;
+    if (last < 0) return undefined;
+    const hit = this.indexAt({ x, y: Math.max(y, this.spacing.padding) });
+    const index = hit ?? last;
+    const cell = this.frameOf(index);
+    const half = this.spacing.gap / 2;
+    const isList = this.sectionOf(index).columns === 1;
+    const isPastMiddle = isList ? y > cell.y + cell.height / 2 : x > cell.x + cell.width / 2;
+    const isAfter = hit === undefined || isPastMiddle;
+    const line = isList
+      ? { ...cell, y: isAfter ? cell.y + cell.height + half : cell.y - half, height: 0 }
+      : { ...cell, x: isAfter ? cell.x + cell.width + half : cell.x - half, width: 0 };
+    return { index: isAfter ? index + 1 : index, line };
+  }
+
   /** The cells between two heights, as a start and an exclusive end. */
   rangeBetween(top: number, bottom: number): [number, number] {
     return [this.cellsAbove(top, Math.floor), this.cellsAbove(bottom, Math.ceil)];
+  }
+
+  private sectionOf(index: number): PlacedSection {
+    const section = this.sections.find(({ firstIndex, count }) => index < firstIndex + count);
+    if (!section) throw new RangeError(`There is no cell ${index}`);
+    return section;
   }
 
   private cellsAbove(y: number, wholeRows: (rows: number) => number): number {

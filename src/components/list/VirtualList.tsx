@@ -12,7 +12,7 @@ import {
 import { type Role, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Point, Rect } from '../measure';
-import { CellLayout, type Section, type Spacing } from './CellLayout';
+import { CellLayout, type Gap, type Section, type Spacing } from './CellLayout';
 
 /** Cells are drawn this far beyond the view, and redrawn each time it has scrolled a step. */
 const OVERSCAN = 240;
@@ -23,6 +23,8 @@ const ECHO_MS = 120;
 export interface ListHandle {
   /** The cell under a point of the list's view. */
   indexAt(point: Point): number | undefined;
+  /** The gap nearest to a point of the list's view. Its line is placed as cells are. */
+  gapAt(point: Point): Gap | undefined;
   /** Returns false when it is at that end already. */
   scrollBy(distance: number): boolean;
   /** Scrolls no further than it takes to show the cell. */
@@ -44,6 +46,8 @@ interface VirtualListProps {
   onFirstIndexChange?(index: number): void;
   /** The list has its size, so its handle can be used. */
   onReady?(): void;
+  /** Drawn over the cells, and scrolled with them. */
+  children?: ReactNode;
 }
 
 export function cellPosition({ x, y, width, height }: Rect): ViewStyle {
@@ -63,6 +67,7 @@ export function VirtualList(props: VirtualListProps): ReactElement {
     contentKey,
     onFirstIndexChange,
     onReady,
+    children,
   } = props;
   const scroller = useRef<ScrollView>(null);
   const position = useRef({ offset: 0, setAt: 0 });
@@ -91,6 +96,7 @@ export function VirtualList(props: VirtualListProps): ReactElement {
     };
     return {
       indexAt: ({ x, y }) => layout.indexAt({ x, y: y + offset() }),
+      gapAt: ({ x, y }) => layout.gapAt({ x, y: y + offset() }),
       scrollBy(distance) {
         const hasScrolled = scrollTo(offset() + distance);
         if (hasScrolled) position.current.setAt = Date.now();
@@ -144,6 +150,7 @@ export function VirtualList(props: VirtualListProps): ReactElement {
     >
       <View role={role} aria-label={label} collapsable={false} style={{ height: layout.height }}>
         {indexes.map((index) => renderCell(index, layout.frameOf(index)))}
+        {children}
       </View>
     </ScrollView>
   );

@@ -2,14 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
-import { showToast } from '@/components/overlay/Toast';
+import { hideToast, showError, showToast } from '@/components/overlay/Toast';
 import type { ScreenProps } from '@/components/routes';
 import { Header } from '@/components/Screen';
 import { importInto } from '@/components/transfer';
 import { useLayout } from '@/components/useLayout';
+import { getLibrary } from '@/services/library';
+import { mergeSourcesOf } from '@/services/mergeDocuments';
 
 import { askForNewFolder } from '../dialogs/NewFolderDialog';
-import { enterDestination } from '../store/place';
+import { enterDestination, useBrowsing } from '../store/place';
 import { endSelecting, selectedItems, startSelecting, useSelection } from '../store/selection';
 
 const LABELS_FROM = { main: 780, all: 1000 };
@@ -20,16 +22,22 @@ export function LibraryHeader(): ReactElement {
   const isSelecting = useSelection((selection) => selection.isSelecting);
   const main = { variant: 'header', iconOnly: width < LABELS_FROM.main * textScale } as const;
   const other = { variant: 'header', iconOnly: width < LABELS_FROM.all * textScale } as const;
-  const merge = (): void => {
+  const merge = async (): Promise<void> => {
     const items = selectedItems();
-    if (items.length < 2 || items.some(({ kind }) => kind !== 'pdf')) {
+    const stranger = items.find(({ kind }) => kind !== 'pdf');
+    if (stranger || items.length < 2) {
       startSelecting();
-      return showToast({
-        message: `Select 2 or more PDFs${items.length < 2 ? '' : ' and nothing else'}, then tap Merge`,
-      });
+      const lead = stranger ? `"${stranger.name}" isn't a PDF. ` : '';
+      return showToast({ message: `${lead}Select 2 or more PDFs, then tap Merge` });
     }
-    navigation.navigate('Merge', { documentIds: items.map(({ id }) => id), folderId: enterDestination() });
+    const documentIds = items.map(({ id }) => id);
+    // Refused here, the selection is still there to be put right.
+    await mergeSourcesOf(getLibrary(), documentIds);
+    hideToast();
+    navigation.navigate('Merge', { documentIds, folderId: enterDestination() });
     endSelecting();
+    // A filter could hide the new document.
+    useBrowsing.setState({ filter: '' });
   };
   return (
     <Header title="Tablet Pdf Editor">
@@ -54,7 +62,9 @@ export function LibraryHeader(): ReactElement {
           onPress={() => navigation.navigate('WebCapture', { folderId: enterDestination() })}
         />
       )}
-      {(!isNarrow || isSelecting) && <Button {...other} label="Merge" icon="call-merge" onPress={merge} />}
+      {(!isNarrow || isSelecting) && (
+        <Button {...other} label="Merge" icon="call-merge" onPress={() => void merge().catch(showError)} />
+      )}
       <Button
         {...other}
         label="Select"
