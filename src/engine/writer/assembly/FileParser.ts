@@ -1,0 +1,76 @@
+import { arrayAsString, type PDFContext, type PDFDict, PDFName, PDFParser, PDFRef } from 'pdf-lib';
+
+const END_OF_OBJECT = Uint8Array.from('endobj', (letter) => letter.charCodeAt(0));
+const SKIPS = new Uint8Array(256).fill(END_OF_OBJECT.length);
+END_OF_OBJECT.subarray(0, -1).forEach((byte, index) => (SKIPS[byte] = END_OF_OBJECT.length - 1 - index));
+
+/** How far to look for a keyword or a number beside a known place. */
+const NEARBY = 48;
+
+/** Where the next "endobj" starts, or -1. Horspool's search, which reads about one byte in six. */
+function nextObjectEnd(file: Uint8Array, from: number): number {
+  const last = END_OF_OBJECT.length - 1;
+  for (let at = from; at + last < file.length; at += SKIPS[file[at + last]!]!) {
+    let index = last;
+    while (index >= 0 && file[at + index] === END_OF_OBJECT[index]) index--;
+    if (index < 0) return at;
+  }
+  return -1;
+}
+
+function textBefore(file: Uint8Array, end: number, earliest = 0): string {
+  return arrayAsString(file.subarray(Math.max(earliest, end - NEARBY), end));
+}
+
+/** The objects that are a plain integer, with the value that each has in every revision. */
+function integerObjects(file: Uint8Array): Map<PDFRef, number[]> {
+  const integers = new Map<PDFRef, number[]>();
+  for (let end = nextObjectEnd(file, 0); end >= 0; end = nextObjectEnd(file, end + 1)) {
+    const match = /(\d+)\s+(\d+)\s+obj\s*(\d+)\s*$/.exec(textBefore(file, end));
+    if (!match) continue;
+    const ref = PDFRef.of(Number(match[1]), Number(match[2]));
+    integers.set(ref, [...(integers.get(ref) ?? []), Number(match[3])]);
+  }
+  return integers;
+}
+
+/** pdf-lib's parser, without its faults in finding the end of a stream and in reading trailers. */
+export class FileParser extends PDFParser {
+  private lastDict?: PDFDict;
+  private integers?: Map<PDFRef, number[]>;
+
+  constructor(private readonly file: Uint8Array) {
+    super(file);
+    // Streams are views of the file, which is then in memory once.
+    this.bytes.slice = (start, end) => file.subarray(start, end);
+    // The last cross-reference stream of a linearized file names no Info or Encrypt, and would erase them.
+    const trailer: PDFContext['trailerInfo'] = {};
+    Object.defineProperty(this.context, 'trailerInfo', {
+      get: () => trailer,
+      set: (next: object) =>
+        Object.assign(trailer, Object.fromEntries(Object.entries(next).filter(([, value]) => value))),
+    });
+  }
+
+  protected override parseDict(): PDFDict {
+    return (this.lastDict = super.parseDict());
+  }
+
+  /** For a /Length that is indirect or wrong. pdf-lib's own search is slow, and the word "stream" misleads it. */
+  protected override findEndOfStreamFallback(): number {
+    const start = this.bytes.offset();
+    const length = this.lastDict?.get(PDFName.Length);
+    const stated = length instanceof PDFRef ? (this.integers ??= integerObjects(this.file)).get(length) : [];
+    for (const end of (stated ?? []).map((size) => start + size)) {
+      const keyword = /^\s*endstream/.exec(arrayAsString(this.file.subarray(end, end + NEARBY)));
+      if (!keyword) continue;
+      this.bytes.moveTo(end + keyword[0].length);
+      return end;
+    }
+    const objectEnd = nextObjectEnd(this.file, start);
+    const keyword = /(\r\n|\r|\n)?endstream\s*$/.exec(textBefore(this.file, objectEnd, start));
+    if (objectEnd < 0 || !keyword) throw new Error('A stream has no end');
+    this.bytes.moveTo(objectEnd);
+    return objectEnd - keyword[0].length;
+  }
+}

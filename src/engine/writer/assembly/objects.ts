@@ -1,0 +1,145 @@
+import {
+  arrayAsString,
+  PDFArray,
+  type PDFContext,
+  PDFDict,
+  PDFHexString,
+  PDFName,
+  PDFNumber,
+  type PDFObject,
+  PDFPageLeaf,
+  PDFRawStream,
+  PDFRef,
+  PDFStream,
+  PDFString,
+} from 'pdf-lib';
+
+// pdf-lib's typed look-ups throw on a value of the wrong type. Readers ignore such a value, and so do these.
+
+export function valueAt(dict: PDFDict | undefined, key: string): PDFObject | undefined {
+  return dict?.lookup(PDFName.of(key));
+}
+
+export function dictAt(dict: PDFDict | undefined, key: string): PDFDict | undefined {
+  const value = valueAt(dict, key);
+  return value instanceof PDFDict ? value : undefined;
+}
+
+export function numberAt(dict: PDFDict | undefined, key: string): number | undefined {
+  const value = valueAt(dict, key);
+  return value instanceof PDFNumber ? value.asNumber() : undefined;
+}
+
+export function hasName(dict: PDFDict | undefined, key: string, name: string): boolean {
+  return valueAt(dict, key) === PDFName.of(name);
+}
+
+/** An array's items as they are stored, so references stay references. */
+export function itemsAt(dict: PDFDict | undefined, key: string): PDFObject[] {
+  const value = valueAt(dict, key);
+  return value instanceof PDFArray ? value.asArray() : [];
+}
+
+export function dictsAt(dict: PDFDict | undefined, key: string): PDFDict[] {
+  return itemsAt(dict, key)
+    .map((item) => dict?.context.lookup(item))
+    .filter((item) => item instanceof PDFDict);
+}
+
+/** Sets the entry, or deletes it when there is no value. */
+export function put(dict: PDFDict, key: string, value: PDFObject | PDFObject[] | undefined): void {
+  if (value) dict.set(PDFName.of(key), Array.isArray(value) ? dict.context.obj(value) : value);
+  else dict.delete(PDFName.of(key));
+}
+
+export function drop(dict: PDFDict | undefined, ...keys: string[]): void {
+  for (const key of keys) dict?.delete(PDFName.of(key));
+}
+
+export function append(dict: PDFDict, key: string, items: readonly PDFObject[]): void {
+  if (items.length > 0) put(dict, key, [...itemsAt(dict, key), ...items]);
+}
+
+export function ensureDict(dict: PDFDict, key: string): PDFDict {
+  const found = dictAt(dict, key);
+  if (found) return found;
+  const made = dict.context.obj({});
+  put(dict, key, dict.context.register(made));
+  return made;
+}
+
+export function refTo(context: PDFContext, object: PDFObject): PDFRef {
+  return object instanceof PDFRef ? object : context.register(object);
+}
+
+export function isString(object: PDFObject | undefined): object is PDFString | PDFHexString {
+  return object instanceof PDFString || object instanceof PDFHexString;
+}
+
+/** A string's or a name's bytes, one to a character, so that every way of writing them compares equal. */
+export function byteTextOf(object: PDFObject | undefined): string | undefined {
+  return isString(object) || object instanceof PDFName ? arrayAsString(object.asBytes()) : undefined;
+}
+
+export function stringOfBytes(byteText: string): PDFString {
+  return PDFString.of(byteText.replace(/[\\()]/g, '\\$&').replaceAll('\r', '\\r'));
+}
+
+/** `name`, or else the first of "name-2", "name-3" and so on that is free. */
+export function freeName(name: string, isTaken: (name: string) => boolean): string {
+  // The bytes of a UTF-16 string come in pairs.
+  const encoded = (suffix: string): string =>
+    name.startsWith('\xfe\xff') ? suffix.replace(/./g, '\0$&') : suffix;
+  let candidate = name;
+  for (let number = 2; isTaken(candidate); number++) candidate = name + encoded(`-${number}`);
+  return candidate;
+}
+
+/** What the trailer points at. All that belongs to the file can be reached from here. */
+export function rootsOf({ trailerInfo }: PDFContext): PDFObject[] {
+  return [trailerInfo.Root, trailerInfo.Info, trailerInfo.ID].filter((root) => root !== undefined);
+}
+
+/**
+ * Gives every reference that can be reached from `roots`. On the way, `visit` sees each dictionary and array
+ * before its contents are followed, so it may change them.
+ */
+export function walk(
+  context: PDFContext,
+  roots: readonly PDFObject[],
+  visit?: (container: PDFDict | PDFArray) => void,
+): Set<PDFRef> {
+  const refs = new Set<PDFRef>();
+  const waiting = [...roots];
+  for (let object = waiting.pop(); object; object = waiting.pop()) {
+    if (object instanceof PDFRef) {
+      if (refs.has(object)) continue;
+      refs.add(object);
+      const target = context.lookup(object);
+      if (target) waiting.push(target);
+    } else if (object instanceof PDFStream) {
+      waiting.push(object.dict);
+    } else if (object instanceof PDFDict || object instanceof PDFArray) {
+      visit?.(object);
+      for (const child of object instanceof PDFDict ? object.values() : object.asArray()) waiting.push(child);
+    }
+  }
+  return refs;
+}
+
+/** A deep copy for `context` that stops at references, which `mapRef` translates. Stream data is shared. */
+export function copyOf(
+  object: PDFObject,
+  context: PDFContext,
+  mapRef: (ref: PDFRef) => PDFObject,
+): PDFObject {
+  if (object instanceof PDFRef) return mapRef(object);
+  if (object instanceof PDFArray)
+    return context.obj(object.asArray().map((item) => copyOf(item, context, mapRef)));
+  if (object instanceof PDFStream)
+    return PDFRawStream.of(copyOf(object.dict, context, mapRef) as PDFDict, object.getContents());
+  if (!(object instanceof PDFDict)) return object;
+  const entries = object.asMap();
+  for (const [key, value] of entries) entries.set(key, copyOf(value, context, mapRef));
+  return (object instanceof PDFPageLeaf ? PDFPageLeaf : PDFDict).fromMapWithContext(entries, context);
+}
