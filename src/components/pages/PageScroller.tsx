@@ -4,8 +4,9 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { areaShown } from '@/domain/camera';
 import type { StrokePhase } from '@/domain/fingers';
-import { mapPoint, type Point, type Size, viewToPage } from '@/domain/pageGeometry';
+import type { Point, Size } from '@/domain/pageGeometry';
 import { pageAt, pageRect, pagesIn, partIn } from '@/domain/pageStack';
+import { suppressTapClicks } from '@/platform/tapClicks';
 
 import { PageView } from './PageView';
 import { REPORT_DISTANCE } from './rig';
@@ -15,6 +16,7 @@ import { useCommands } from './useCommands';
 import { useDesktopInput } from './useDesktopInput';
 import type { Measures } from './useMeasures';
 import { usePageGesture } from './usePageGesture';
+import { useRefit } from './useRefit';
 import { useStack } from './useStack';
 
 /** Tiles reach this far beyond the screen, in screen points. */
@@ -28,8 +30,9 @@ interface PageScrollerProps extends PageCanvasProps {
 export function PageScroller(props: PageScrollerProps): ReactElement {
   const { ref, pages, Overlay, onTool, onPosition, measures, viewport } = props;
   const view = useStack(pages, measures, viewport);
-  const { stack, rig, camera, pageIndex, restingZoom, leastZoom } = view;
+  const { stack, rig, camera, pageIndex, restingZoom, leastZoom, spotOn } = view;
   const commands = useCommands(pages, measures, viewport, view);
+  useRefit(pages, measures, viewport, view);
   useImperativeHandle(ref, () => commands);
   useEffect(
     () => onPosition?.({ pageIndex, zoom: camera.zoom, leastZoom }),
@@ -42,14 +45,12 @@ export function PageScroller(props: PageScrollerProps): ReactElement {
   const strokePage = useRef(0);
   const onStroke = (phase: StrokePhase, at: Point): void => {
     if (phase === 'start') strokePage.current = pageAt(stack, at.y);
-    const index = strokePage.current;
-    const page = pages[index];
-    const geometry = page && measures.of(page)?.geometry;
-    if (!page || !geometry) return;
-    const { x, y } = pageRect(stack, index);
-    onTool?.({ phase, page, point: mapPoint(viewToPage(geometry), { x: at.x - x, y: at.y - y }) });
+    const spot = spotOn(strokePage.current, at);
+    if (spot) onTool?.({ ...spot, phase, zoom: camera.zoom });
   };
-  const gesture = usePageGesture(rig, onTool !== undefined, onStroke);
+  const hasTool = onTool !== undefined;
+  const gesture = usePageGesture(rig, hasTool, onStroke);
+  useEffect(() => (hasTool ? suppressTapClicks(surface.current) : undefined), [hasTool]);
 
   const [attempt, setAttempt] = useState(0);
   const retry = (): void => {

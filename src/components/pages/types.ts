@@ -15,11 +15,18 @@ export interface PageOverlayProps {
   visible: Rect;
 }
 
-/** A step of one finger's stroke. `point` is in the page space of the page where it began, and may leave that page. */
-export interface ToolEvent {
-  phase: StrokePhase;
+/** A point of a page's own space. */
+export interface PageSpot {
   page: PlanPage;
+  /** With the extra rotation included. */
+  geometry: PageGeometry;
   point: Point;
+}
+
+/** A step of one finger's stroke, on the page where it began. `point` may leave that page. */
+export interface ToolEvent extends PageSpot {
+  phase: StrokePhase;
+  zoom: number;
 }
 
 export interface CanvasPosition {
@@ -34,6 +41,8 @@ export interface PageCanvasHandle {
   fit(fit: Fit): void;
   /** Shows the top of the page, or centres a rectangle of its page space. */
   scrollTo(pageId: string, rect?: Rect): Promise<void>;
+  /** The middle of what shows of the page being read. Null while that page has not been measured. */
+  spotInView(): PageSpot | null;
 }
 
 export interface PageCanvasProps {

@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { aim, centreOf, fittingZoom, fromRow, steppedZoom, zoomedAround } from '@/domain/camera';
+import { aim, areaShown, centreOf, fittingZoom, fromRow, steppedZoom, zoomedAround } from '@/domain/camera';
 import type { PlanPage } from '@/domain/editPlan';
 import { mapRect, pageToView, type Rect, type Size } from '@/domain/pageGeometry';
-import { PAGE_GAP, pageRect } from '@/domain/pageStack';
+import { PAGE_GAP, pageRect, partIn } from '@/domain/pageStack';
 
 import { cameraOf, leastZoomOf, place } from './rig';
 import type { PageCanvasHandle } from './types';
@@ -20,7 +20,7 @@ export function useCommands(
   pages: readonly PlanPage[],
   measures: Measures,
   viewport: Size,
-  { stack, rig, pageIndex }: StackView,
+  { stack, rig, pageIndex, spotOn }: StackView,
 ): PageCanvasHandle {
   const page = pageRect(stack, pageIndex);
 
@@ -40,18 +40,6 @@ export function useCommands(
     if (target) jump(target);
   }, [target]);
 
-  // What fitted before the tablet was turned, or a panel was opened, fits afterwards too.
-  const lastViewport = useRef(viewport);
-  const refit = useEffectEvent((before: Size) => {
-    const zoom = rig.zoom.get();
-    const fit = (['width', 'page'] as const).find((kind) => fittingZoom(kind, page, before) === zoom);
-    if (fit) place(rig, fromRow(rig.y.get(), fittingZoom(fit, page, viewport), viewport));
-  });
-  useEffect(() => {
-    if (lastViewport.current !== viewport) refit(lastViewport.current);
-    lastViewport.current = viewport;
-  }, [viewport]);
-
   return {
     stepZoom(direction) {
       const camera = cameraOf(rig);
@@ -68,6 +56,11 @@ export function useCommands(
       const index = pages.findIndex(({ id }) => id === pageId);
       await Promise.all(pages.slice(Math.max(0, index - 1), index + 1).map((near) => measures.take(near)));
       setTarget({ pageId, rect });
+    },
+    spotInView() {
+      const shown = partIn(page, areaShown(cameraOf(rig), viewport));
+      const { x, y } = centreOf(shown ?? { width: page.width, height: page.height });
+      return spotOn(pageIndex, { x: page.x + x, y: page.y + y });
     },
   };
 }

@@ -26,7 +26,7 @@ function keyOf({ source }: PlanPage): string {
 
 export function useMeasures(): Measures {
   const [known, setKnown] = useState<ReadonlyMap<string, Measure>>(new Map());
-  const [usualSize, setUsualSize] = useState<Size | null>(null);
+  const [usual, setUsual] = useState<PageGeometry | null>(null);
 
   const of = (page: PlanPage): Measure | undefined => {
     const measure = 'blank' in page.source ? { geometry: page.source.blank } : known.get(keyOf(page));
@@ -38,15 +38,15 @@ export function useMeasures(): Measures {
   return {
     of,
     sizeOf(page) {
-      const geometry = of(page)?.geometry;
-      return geometry ? viewSize(geometry) : (usualSize ?? A4);
+      const geometry = of(page)?.geometry ?? (usual && rotated(usual, page.rotation));
+      return geometry ? viewSize(geometry) : A4;
     },
     async take(page, signal) {
       if ('blank' in page.source || of(page)) return;
       await measurePage(page.source, { signal }).then(
         (geometry) => {
           record(page, { geometry });
-          setUsualSize((size) => size ?? viewSize(geometry));
+          setUsual((first) => first ?? geometry);
         },
         (error) => {
           if (!(error instanceof Cancelled)) record(page, { failure: messageOf(error) });

@@ -2,10 +2,11 @@ import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 
 import { areaShown, type Camera, fittingZoom, fromRow, leastZoomFor } from '@/domain/camera';
 import type { PlanPage } from '@/domain/editPlan';
-import type { Size } from '@/domain/pageGeometry';
+import { mapPoint, type Point, type Size, viewToPage } from '@/domain/pageGeometry';
 import { currentPage, PAGE_GAP, pageRect, type PageStack, pinned, stackPages } from '@/domain/pageStack';
 
 import { type Rig, useRig } from './rig';
+import type { PageSpot } from './types';
 import type { Measures } from './useMeasures';
 
 /** Tiles are drawn anew once the zoom has rested this long. */
@@ -19,6 +20,8 @@ export interface StackView {
   pageIndex: number;
   restingZoom: number;
   leastZoom: number;
+  /** A point of the stack, in the space of one page. Null while that page has not been measured. */
+  spotOn(pageIndex: number, at: Point): PageSpot | null;
 }
 
 /** Lays the pages out and follows the camera over them. It starts on the first page, fitted to the width. */
@@ -40,7 +43,8 @@ export function useStack(pages: readonly PlanPage[], measures: Measures, viewpor
 
   const pageIndex = currentPage(stack, areaShown(camera, viewport));
   const id = pages[pageIndex]?.id;
-  if (id !== pin.id) setPin({ id, index: pageIndex, top: pageRect(stack, pageIndex).y });
+  if (id !== pin.id || pageIndex !== pin.index)
+    setPin({ id, index: pageIndex, top: pageRect(stack, pageIndex).y });
 
   const leastZoom = leastZoomFor(pageRect(stack, pageIndex), viewport);
   useLayoutEffect(() => rig.leastZoom.set(leastZoom), [rig, leastZoom]);
@@ -51,5 +55,13 @@ export function useStack(pages: readonly PlanPage[], measures: Measures, viewpor
     return () => clearTimeout(timer);
   }, [camera.zoom]);
 
-  return { stack, rig, camera, pageIndex, restingZoom, leastZoom };
+  const spotOn = (index: number, at: Point): PageSpot | null => {
+    const page = pages[index];
+    const geometry = page && measures.of(page)?.geometry;
+    if (!page || !geometry) return null;
+    const { x, y } = pageRect(stack, index);
+    return { page, geometry, point: mapPoint(viewToPage(geometry), { x: at.x - x, y: at.y - y }) };
+  };
+
+  return { stack, rig, camera, pageIndex, restingZoom, leastZoom, spotOn };
 }

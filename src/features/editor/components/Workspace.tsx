@@ -1,60 +1,68 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { withProgress } from '@/components/overlay/progress';
-import { showError, showToast } from '@/components/overlay/Toast';
 import { type CanvasPosition, PageCanvas, type PageCanvasHandle } from '@/components/pages';
-import type { ScreenProps } from '@/components/routes';
-import { Header } from '@/components/Screen';
+import { useLayout } from '@/components/useLayout';
 import { getEditSession, useEditState } from '@/services/editing';
 
-import { SearchHighlights, togglePanel, WithSidePanel } from '../panel';
+import { WithSidePanel } from '../panel';
+import { useLeavePrompt } from '../saving';
+import { followTool } from '../tools/followTool';
+import { resetTools, useTools } from '../tools/toolState';
+import { useEditorKeys } from '../useEditorKeys';
+import { useSigning } from '../useSigning';
+import { EditorBars } from './EditorBars';
+import { PageOverlay } from './PageOverlay';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
+import { ToolRail } from './ToolRail';
 import { ViewControls } from './ViewControls';
 
+/** The open document, between its side panel and its tools. */
 export function Workspace(): ReactElement {
-  const navigation = useNavigation<ScreenProps<'Editor'>['navigation']>();
-  const session = getEditSession();
-  const name = useEditState((state) => state.item.name);
+  const { rowDirection } = useLayout();
   const pages = useEditState((state) => state.plan.pages);
+  const hasTool = useTools((state) => state.tool !== null);
   const canvas = useRef<PageCanvasHandle>(null);
   const [position, setPosition] = useState<CanvasPosition | null>(null);
-  const pageIndex = position?.pageIndex ?? 0;
-  const pageId = pages[pageIndex]?.id ?? '';
-  const save = (): void =>
-    void withProgress('Saving', (task) => session.save(task)).then(
-      () => showToast({ message: 'Saved' }),
-      showError,
-    );
+  // The canvas reports a render late when pages have been deleted.
+  const pageIndex = Math.min(position?.pageIndex ?? 0, pages.length - 1);
+  const sign = useSigning(canvas);
+  useLeavePrompt();
+  useEditorKeys();
+  useEffect(() => resetTools, []);
+
   return (
     <>
-      <Header flat title={name} onBack={() => navigation.goBack()}>
-        {position && (
-          <ViewControls
-            position={position}
-            pageCount={pages.length}
-            onStepZoom={(direction) => canvas.current?.stepZoom(direction)}
-            onFit={(fit) => canvas.current?.fit(fit)}
-          />
-        )}
-      </Header>
-      <View style={{ flexDirection: 'row', flexWrap: 'wrap' }}>
-        <Button label="Undo" onPress={() => session.undo()} />
-        <Button label="Redo" onPress={() => session.redo()} />
-        <Button label="Thumbnails" onPress={() => togglePanel('thumbnails')} />
-        <Button label="Search" onPress={() => togglePanel('search')} />
-        <Button label="Bookmarks" onPress={() => togglePanel('bookmarks')} />
-        <Button label="Pages" onPress={() => navigation.navigate('Organizer', { pageId })} />
-        <Button label="Filters" onPress={() => navigation.navigate('Filters', { pageId })} />
-        <Button label="Resize" onPress={() => navigation.navigate('Resize')} />
-        <Button label="Save" onPress={save} />
+      <EditorBars
+        pageId={pages[pageIndex]?.id ?? ''}
+        viewControls={
+          position && (
+            <ViewControls
+              position={{ ...position, pageIndex }}
+              pageCount={pages.length}
+              onStepZoom={(direction) => canvas.current?.stepZoom(direction)}
+              onFit={(fit) => canvas.current?.fit(fit)}
+            />
+          )
+        }
+      />
+      {getEditSession().readOnlyReason !== null && <ReadOnlyNotice />}
+      <View style={[styles.fill, { flexDirection: rowDirection }]}>
+        <View style={styles.fill}>
+          <WithSidePanel canvas={canvas} pageIndex={pageIndex}>
+            <PageCanvas
+              ref={canvas}
+              pages={pages}
+              Overlay={PageOverlay}
+              onTool={hasTool ? followTool : undefined}
+              onPosition={setPosition}
+            />
+          </WithSidePanel>
+        </View>
+        <ToolRail onSign={sign} />
       </View>
-      {session.readOnlyReason !== null && <ReadOnlyNotice />}
-      <WithSidePanel canvas={canvas} pageIndex={pageIndex}>
-        <PageCanvas ref={canvas} pages={pages} Overlay={SearchHighlights} onPosition={setPosition} />
-      </WithSidePanel>
     </>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

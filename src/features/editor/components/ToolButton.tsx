@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, type ButtonProps } from '@/components/Button';
+import { showToast } from '@/components/overlay/Toast';
+import { getEditSession } from '@/services/editing';
+
+interface ToolButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'active' | 'onPress'> {
+  /** In a read-only document it is dimmed, and a press says why. */
+  edits?: boolean;
+}
+
+/** An icon over its name. */
+export function ToolButton({ edits, onPress, ...button }: ToolButtonProps): ReactElement {
+  const reason = edits ? getEditSession().readOnlyReason : null;
+  return (
+    <Button
+      {...button}
+      onPress={reason === null ? onPress : () => showToast({ message: reason, isError: true })}
+      style={[styles.stacked, reason !== null && styles.off]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  stacked: { flexDirection: 'column', gap: 2, minWidth: 56, paddingHorizontal: 6, paddingVertical: 5 },
+  off: { opacity: 0.45 },
+});

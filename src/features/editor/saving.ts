@@ -1,0 +1,44 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { ask } from '@/components/overlay/Dialog';
+import { withProgress } from '@/components/overlay/progress';
+import { hideToast, showError, showToast } from '@/components/overlay/Toast';
+import { askBeforeClosing } from '@/platform/closing';
+import { getEditSession, hasUnsavedChanges, useEditState } from '@/services/editing';
+
+/** Resolves with whether the document was saved. If it was not, the reason shows and the work stays on screen. */
+export async function saveDocument(): Promise<boolean> {
+  // An earlier "Saved" must not pass for this one.
+  hideToast();
+  try {
+    await withProgress('Saving', (task) => getEditSession().save(task));
+    showToast({ message: 'Saved' });
+    return true;
+  } catch (error) {
+    showError(error);
+    return false;
+  }
+}
+
+async function mayLeave(): Promise<boolean> {
+  const answer = await ask({
+    title: 'Save your changes?',
+    message: `"${getEditSession().state.getState().item.name}" has changes that haven't been saved.`,
+    answers: [
+      { label: 'Discard', variant: 'danger' },
+      { label: 'Save', variant: 'primary' },
+    ],
+  });
+  return answer === 'Save' ? saveDocument() : answer === 'Discard';
+}
+
+/** Every way out of the editor asks first while there are unsaved changes. */
+export function useLeavePrompt(): void {
+  const navigation = useNavigation();
+  const isUnsaved = useEditState(hasUnsavedChanges);
+  usePreventRemove(isUnsaved, ({ data }) => {
+    void mayLeave().then((isAllowed) => isAllowed && navigation.dispatch(data.action));
+  });
+  useEffect(() => (isUnsaved ? askBeforeClosing() : undefined), [isUnsaved]);
+}
