@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { Dimensions, useWindowDimensions } from 'react-native';
 
 import { useSettings } from '@/services/settings';
 
@@ -16,6 +16,11 @@ export interface Layout {
   rowDirection: 'row' | 'row-reverse';
   /** How much larger than normal the text is. */
   textScale: number;
+}
+
+/** For code outside a component. */
+export function isWindowNarrow(): boolean {
+  return Dimensions.get('window').width < DRAWER_BELOW_WIDTH;
 }
 
 export function useLayout(): Layout {
