@@ -35,6 +35,19 @@ class EmbeddedData {
   }
 }
 
+const READING = {
+  worker,
+  verbosity,
+  disableWorkerRendering: true,
+  useSystemFonts: false,
+  BinaryDataFactory: EmbeddedData,
+};
+
+/** Opens a PDF that the engine has made itself. The caller destroys it. */
+export function openBytes(data: Uint8Array): PDFDocumentLoadingTask {
+  return getDocument({ ...READING, data });
+}
+
 function explain(error: Error): Error {
   if (error.name === 'PasswordException') return new Refusal('Remove the password first');
   if (/encryption/i.test(error.message)) return new Refusal('Its kind of encryption is not supported');
@@ -124,16 +137,7 @@ export class OpenPdf {
         .then((bytes) => range.onDataRange(begin, bytes))
         .catch((error) => this.fail(error));
     };
-    this.loading = getDocument({
-      range,
-      worker,
-      verbosity,
-      disableAutoFetch: true,
-      disableStream: true,
-      disableWorkerRendering: true,
-      useSystemFonts: false,
-      BinaryDataFactory: EmbeddedData,
-    });
+    this.loading = getDocument({ ...READING, range, disableAutoFetch: true, disableStream: true });
     return this.loading.promise.catch((error) => Promise.reject(explain(error)));
   }
 }
