@@ -1,37 +1,14 @@
 import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
-import { pathToFileURL } from 'node:url';
 
 import { expect, test } from '@playwright/test';
 import { degrees, PDFDocument, StandardFonts } from 'pdf-lib';
 
 import { Refusal } from '@/domain/errors';
-import { Channel } from '@/engine/protocol';
 
+import { startEngine } from '../support/enginePage';
 import { corpusPdfs } from '../support/pdfCorpus';
 import { makePdf } from '../support/pdfFixtures';
 import { bluePdf } from '../support/transfers';
-
-/** The built engine page, spoken to as a tablet's WebView does. `files` holds bytes by path. */
-async function startEngine(page, files) {
-  let onReady;
-  const ready = new Promise((done) => (onReady = done));
-  const post = (frame) =>
-    void page
-      .evaluate((data) => document.dispatchEvent(new MessageEvent('message', { data })), frame)
-      // The page may close while an answer is on its way.
-      .catch(() => undefined);
-  const engine = new Channel(post, {
-    ready: async () => onReady(),
-    sizeOf: async ({ path }) => files[path].length,
-    read: async ({ path, offset, length }) => files[path].toString('base64', offset, offset + length),
-  });
-  await page.exposeFunction('toApp', (frame) => engine.receive(frame));
-  await page.addInitScript('window.ReactNativeWebView = { postMessage: (frame) => window.toApp(frame) }');
-  await page.goto(pathToFileURL(resolve('generated/engine.html')).href);
-  await ready;
-  return engine;
-}
 
 test('extractText gives each run its words, place, direction and size', async ({ page }) => {
   const pdf = await PDFDocument.create();

@@ -8,7 +8,9 @@ import { perform } from '@/engine/writer/jobs';
 import { writeFile } from '@/platform/fileStore';
 
 const embedded = async (name) =>
-  new Uint8Array(readFileSync(`node_modules/pdfjs-dist/standard_fonts/${name}`));
+  new Uint8Array(
+    readFileSync(`node_modules/pdfjs-dist/${name.endsWith('.bcmap') ? 'cmaps' : 'standard_fonts'}/${name}`),
+  );
 
 /** Runs a writer job in this process on `inputs`, which maps paths to bytes. `written` has the same form. */
 export async function performJob(name, input, inputs) {
