@@ -6,6 +6,13 @@ import type { TextRun } from '@/domain/textRuns';
 /** For fonts that do not state theirs, as fractions of the size. */
 const USUAL_ASCENT = 0.8;
 const USUAL_DESCENT = 0.2;
+/** Some fonts state heights that would miss their letters, or reach into the next line. */
+const ASCENTS = [0.7, 0.92] as const;
+const DESCENTS = [0.18, 0.26] as const;
+
+function within([least, most]: readonly [number, number], value: number): number {
+  return Math.min(Math.max(Math.abs(value), least), most);
+}
 
 export async function textRunsOf(page: PDFPageProxy): Promise<TextRun[]> {
   const { items, styles } = await page.getTextContent();
@@ -29,8 +36,8 @@ export async function textRunsOf(page: PDFPageProxy): Promise<TextRun[]> {
       angle: Math.atan2(b, a) - (isVertical ? Math.PI / 2 : 0),
       length: isVertical ? item.height : item.width,
       fontSize,
-      ascent: fontSize * (isVertical ? 0.5 : style?.ascent || USUAL_ASCENT),
-      descent: fontSize * (isVertical ? 0.5 : Math.abs(style?.descent || USUAL_DESCENT)),
+      ascent: fontSize * (isVertical ? 0.5 : within(ASCENTS, style?.ascent || USUAL_ASCENT)),
+      descent: fontSize * (isVertical ? 0.5 : within(DESCENTS, style?.descent || USUAL_DESCENT)),
       fontFamily: style?.fontFamily ?? 'sans-serif',
       isRightToLeft: item.dir === 'rtl',
       endsLine: item.hasEOL,

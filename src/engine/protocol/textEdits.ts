@@ -13,9 +13,12 @@ export interface TextEditRequest {
 export type TextEditCheck = Pick<TextEdit, 'font' | 'length' | 'color'>;
 
 export type TextEditCalls = {
+  /** Refuses an edit that could not be saved faithfully, with the reason. */
   checkTextEdit(input: TextEditRequest): TextEditCheck;
 };
 
+/** A job that the engine runs for itself, so its result can hold bytes. */
 export type TextEditJobs = {
-  tryTextEdit(input: TextEditRequest): TextEditCheck;
+  /** `trial` is a PDF of the page without the run, and then of that page's own annotations alone. */
+  tryTextEdit(input: TextEditRequest): { check: TextEditCheck; trial: Uint8Array };
 };

@@ -1,6 +1,6 @@
 import { PDFDict, PDFName, type PDFObject } from 'pdf-lib';
 
-type Category = 'ExtGState' | 'Font' | 'XObject';
+type Category = 'ExtGState' | 'Font' | 'Properties' | 'XObject';
 
 /** A copy of a resource dictionary that can be added to without touching whatever shares the original. */
 export class OwnResources {

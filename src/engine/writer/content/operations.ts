@@ -1,7 +1,7 @@
 import { PDFName } from 'pdf-lib';
 
 /** A string is its bytes. A dictionary keeps its keys and values in turn. */
-export type Operand = number | boolean | null | Uint8Array | PDFName | Operand[] | { entries: Operand[] };
+export type Operand = number | boolean | null | Uint8Array | PDFName | Operand[] | { pairs: Operand[] };
 
 export interface Operation {
   /** An inline image is one "BI" operation, whose operands are its keys and values in turn. */
@@ -136,7 +136,7 @@ export function* operationsIn(bytes: Uint8Array): Generator<Operation> {
       if (delimiter === '/') operands.push(PDFName.of(scanner.word()));
       else if (delimiter === '(') operands.push(scanner.literalString());
       else if (delimiter === '[') open(inner, inner);
-      else if (delimiter === '<' && isDoubled) open(inner, { entries: inner });
+      else if (delimiter === '<' && isDoubled) open(inner, { pairs: inner });
       else if (delimiter === '<') operands.push(scanner.hexString());
       else if (delimiter === ']' || isDoubled) operands = outer.pop() ?? operands;
       continue;
@@ -156,7 +156,7 @@ export function* operationsIn(bytes: Uint8Array): Generator<Operation> {
 }
 
 /** The value for a key, in a list of keys and values in turn. */
-export function valueIn(entries: readonly Operand[], key: string): Operand | undefined {
-  const index = entries.findIndex((entry, place) => place % 2 === 0 && entry === PDFName.of(key));
-  return index < 0 ? undefined : entries[index + 1];
+export function valueIn(pairs: readonly Operand[], key: string): Operand | undefined {
+  const index = pairs.findIndex((entry, place) => place % 2 === 0 && entry === PDFName.of(key));
+  return index < 0 ? undefined : pairs[index + 1];
 }

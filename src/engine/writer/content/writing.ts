@@ -15,7 +15,7 @@ function written(operand: Operand): string {
   if (operand instanceof Uint8Array) return `<${Array.from(operand, toHexString).join('')}>`;
   if (Array.isArray(operand)) return `[${operand.map(written).join(' ')}]`;
   if (operand === null || typeof operand === 'boolean' || operand instanceof PDFName) return String(operand);
-  return `<<${operand.entries.map(written).join(' ')}>>`;
+  return `<<${operand.pairs.map(written).join(' ')}>>`;
 }
 
 /** One line of a content stream. */

@@ -2,9 +2,11 @@ import { type PDFDocument, PDFName, type PDFPage } from 'pdf-lib';
 
 import type { Annotation } from '@/domain/annotations';
 import { marksOf } from '@/domain/marks';
+import type { TextRun } from '@/domain/textRuns';
 
 import { OwnResources, resourcesOf, wrapContent } from '../content';
 import type { JobIo } from '../io';
+import { removeRuns } from '../textEdits/removeRuns';
 import { attachNote } from './attachNote';
 import { Painter } from './Painter';
 
@@ -22,6 +24,14 @@ export async function flatten(
     if (!byPage.has(page)) byPage.set(page, []);
     byPage.get(page)?.push(annotation);
   }
+
+  const replacedIn = (onPage: readonly Annotation[]): TextRun[] =>
+    onPage.flatMap((annotation) => (annotation.type === 'textEdit' ? annotation.replaced : []));
+  await removeRuns(
+    pdf,
+    [...byPage].map(([page, onPage]) => [page, replacedIn(onPage)]),
+    io,
+  );
 
   const painter = new Painter(pdf, io);
   for (const [page, onPage] of byPage) {

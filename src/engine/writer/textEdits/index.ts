@@ -1,8 +1,41 @@
+import type { PDFDocument, PDFPage } from 'pdf-lib';
+
 import type { TextEditJobs } from '../../protocol';
+import { parse, serialize } from '../assembly';
+import { drop, put } from '../assembly/objects';
+import { Typefaces } from '../flattening/Typefaces';
 import type { Jobs } from '../io';
+import { findRun } from './findRun';
+import { GlyphReader } from './GlyphReader';
+import { colorOf, fontOf } from './looks';
+import { PageRewrite } from './PageRewrite';
+
+/** What bears on how a page and its annotations are drawn. */
+const KEPT_IN_TRIAL = ['Type', 'Pages', 'AcroForm', 'OCProperties'];
+
+/** Cuts the document down to the page, and a copy of it that has only its annotations. */
+function trialOf(pdf: PDFDocument, page: PDFPage): Promise<Uint8Array> {
+  const { context, catalog } = pdf;
+  for (const other of pdf.getPages()) if (other !== page) context.delete(other.ref);
+  const bare = page.node.clone();
+  drop(bare, 'Contents');
+  // `parse` has made the page tree flat.
+  put(catalog.Pages(), 'Kids', [page.ref, context.register(bare)]);
+  put(catalog.Pages(), 'Count', context.obj(2));
+  for (const key of catalog.keys()) if (!KEPT_IN_TRIAL.includes(key.decodeText())) catalog.delete(key);
+  return serialize(pdf);
+}
 
 export const textEditJobs: Jobs<keyof TextEditJobs> = {
-  tryTextEdit: async () => {
-    throw new Error('Not built');
+  tryTextEdit: async ({ page: { path, pageIndex }, replaced, text }, io) => {
+    const pdf = await parse(await io.read(path));
+    const page = pdf.getPage(pageIndex);
+    const found = findRun(await new GlyphReader(io).glyphsOf(page.node), replaced);
+    const { font, width } = await new Typefaces(pdf.context, io).set(text, fontOf(found));
+    new PageRewrite(page.node).remove(new Set(found.glyphs));
+    return {
+      check: { font, length: width * replaced.fontSize, color: colorOf(found) },
+      trial: await trialOf(pdf, page),
+    };
   },
 };
