@@ -40,7 +40,7 @@ function paeth(left: number, above: number, corner: number): number {
 }
 
 /** Each row starts with its filter's number. */
-function unfilter(row: Uint8Array, previous: Uint8Array, pixelBytes: number): void {
+export function unfilter(row: Uint8Array, previous: Uint8Array, pixelBytes: number): void {
   const filter = row[0];
   if (filter === NONE) return;
   for (let at = 1; at < row.length; at++) {
