@@ -1,0 +1,46 @@
+import { PDFRawStream } from 'pdf-lib';
+
+import type { PdfImage } from '../images/pdfImage';
+import { encodeJpeg } from './encodeJpeg';
+import type { Photograph } from './photographs';
+import { pixelsOf } from './pixels';
+import { sampleOf } from './sampling';
+import { numbersAt, putAll } from './values';
+
+/** A new image must be smaller than this share of the old, to be worth what it loses. */
+const WORTHWHILE = 0.95;
+
+/** Null when the image would not get smaller, or cannot be decoded. It then stays as it is. */
+export async function smallerJpeg(photograph: Photograph, quality: number): Promise<PdfImage | null> {
+  try {
+    const source = pixelsOf(photograph);
+    const jpeg = source && (await encodeJpeg(source, quality));
+    return jpeg && jpeg.data.length < photograph.bytes * WORTHWHILE ? jpeg : null;
+  } catch {
+    return null;
+  }
+}
+
+/** The samples keep their meaning, so the image keeps its colour space, Decode array and masks. */
+export async function compress(photograph: Photograph, quality: number): Promise<void> {
+  const jpeg = await smallerJpeg(photograph, quality);
+  if (!jpeg) return;
+  const dict = photograph.stream.dict.clone();
+  putAll(dict, { Filter: 'DCTDecode', DecodeParms: undefined, DL: undefined });
+  putAll(dict, { Width: jpeg.width, Height: jpeg.height });
+  if (photograph.channels === 1) {
+    const range = numbersAt(dict, 'Decode');
+    putAll(dict, { ColorSpace: 'DeviceRGB', Decode: range && [...range, ...range, ...range] });
+  }
+  dict.context.assign(photograph.ref, PDFRawStream.of(dict, jpeg.data));
+}
+
+/** About how many bytes compressing them all would save. */
+export async function estimateSaving(photographs: readonly Photograph[], quality: number): Promise<number> {
+  let saved = 0;
+  for (const [photograph, bytes] of sampleOf(photographs)) {
+    const jpeg = await smallerJpeg(photograph, quality);
+    if (jpeg) saved += bytes * (1 - jpeg.data.length / photograph.bytes);
+  }
+  return Math.round(saved);
+}

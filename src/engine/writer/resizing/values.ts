@@ -1,0 +1,54 @@
+import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFObject, PDFStream } from 'pdf-lib';
+
+import { boundsOf, type Rect } from '@/domain/pageGeometry';
+
+import { put, valueAt } from '../assembly/objects';
+
+/** The object itself, or a stream's dictionary. */
+export function dictOf(object: PDFObject | undefined): PDFDict | undefined {
+  if (object instanceof PDFStream) return object.dict;
+  return object instanceof PDFDict ? object : undefined;
+}
+
+export function itemsOf(array: PDFArray): (PDFObject | undefined)[] {
+  return array.asArray().map((_, index) => array.lookup(index));
+}
+
+/** An entry that is either an array or a single value. */
+export function listAt(dict: PDFDict, key: string): (PDFObject | undefined)[] {
+  const value = valueAt(dict, key);
+  if (value instanceof PDFArray) return itemsOf(value);
+  return value ? [value] : [];
+}
+
+export function nameOf(object: PDFObject | undefined): string {
+  return object instanceof PDFName ? object.decodeText() : '';
+}
+
+export function numbersOf(array: PDFObject | undefined): number[] | undefined {
+  if (!(array instanceof PDFArray)) return undefined;
+  const items = itemsOf(array);
+  return items.every((item) => item instanceof PDFNumber) ? items.map((item) => item.asNumber()) : undefined;
+}
+
+export function numbersAt(dict: PDFDict | undefined, key: string): number[] | undefined {
+  return numbersOf(valueAt(dict, key));
+}
+
+export function rectAt(dict: PDFDict, key: string): Rect | undefined {
+  const [x, y, farX, farY] = numbersAt(dict, key) ?? [];
+  if (x === undefined || y === undefined || farX === undefined || farY === undefined) return undefined;
+  return boundsOf([
+    { x, y },
+    { x: farX, y: farY },
+  ]);
+}
+
+/** What pdf-lib makes an object of. A string is a name. */
+export type Literal = PDFObject | string | number | undefined | Literal[];
+
+/** Sets each entry, or deletes it when it is undefined. */
+export function putAll(dict: PDFDict, entries: Record<string, Literal>): void {
+  for (const [key, value] of Object.entries(entries))
+    put(dict, key, value === undefined ? undefined : dict.context.obj([value]).get(0));
+}
