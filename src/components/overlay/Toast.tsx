@@ -18,6 +18,8 @@ interface Toast {
   /** Lines under the message. A toast that has them stays until it is dismissed. */
   details?: readonly string[];
   onUndo?(): void;
+  /** Opens what the message says has been made. */
+  onOpen?(): void;
 }
 
 const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
@@ -65,10 +67,6 @@ export function ToastHost(): ReactElement {
 function ToastPill({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
-  const undo = (): void => {
-    hideToast();
-    toast.onUndo?.();
-  };
   return (
     <View style={styles.pill}>
       {toast.isError && <Icon name="alert-circle-outline" color="#FCA5A5" />}
@@ -84,18 +82,8 @@ function ToastPill({ toast }: { toast: Toast }): ReactElement {
           </Label>
         ))}
       </ScrollView>
-      {toast.onUndo && (
-        <Pressable
-          role="button"
-          aria-label="Undo"
-          onPress={undo}
-          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
-        >
-          <Label variant="row" color="toastAction">
-            Undo
-          </Label>
-        </Pressable>
-      )}
+      {toast.onUndo && <ToastAction label="Undo" onPress={toast.onUndo} />}
+      {toast.onOpen && <ToastAction label="Open" onPress={toast.onOpen} />}
       <Pressable
         role="button"
         aria-label="Dismiss"
@@ -105,6 +93,25 @@ function ToastPill({ toast }: { toast: Toast }): ReactElement {
         <Icon name="close" color={theme.onToast} size={18} />
       </Pressable>
     </View>
+  );
+}
+
+function ToastAction({ label, onPress }: { label: string; onPress(): void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => {
+        hideToast();
+        onPress();
+      }}
+      style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+    >
+      <Label variant="row" color="toastAction">
+        {label}
+      </Label>
+    </Pressable>
   );
 }
 
