@@ -3,10 +3,16 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { withProgress } from '@/components/overlay/progress';
+import { hideToast, showError, showToast } from '@/components/overlay/Toast';
 import type { ScreenProps } from '@/components/routes';
 import { Header, Screen } from '@/components/Screen';
 import { themedStyles, useTheme } from '@/components/theme';
 import { exportItems } from '@/components/transfer';
+import { useLayout } from '@/components/useLayout';
+import type { LibraryDocument } from '@/domain/items';
+import { convertToPdf } from '@/services/imagesToPdf';
+import { getLibrary } from '@/services/library';
 
 import { ZoomableImage } from '../components/ZoomableImage';
 import { useStoredImage } from '../useStoredImage';
@@ -16,10 +22,31 @@ export function ImageViewerScreen({ navigation, route }: ScreenProps<'ImageViewe
   const theme = useTheme();
   const [image, retry] = useStoredImage(route.params.documentId);
   const { item } = image;
+  const { isNarrow } = useLayout();
+
+  const convert = (original: LibraryDocument): Promise<void> =>
+    withProgress('Converting to PDF', (task) => convertToPdf(getLibrary(), original, task)).then((pdf) => {
+      const message = `Created "${pdf.name}"`;
+      if (!navigation.isFocused()) return showToast({ message });
+      showToast({ message, onOpen: () => navigation.replace('Editor', { documentId: pdf.id }) });
+      // Open replaces this screen, so it must not outlast it.
+      navigation.addListener('beforeRemove', hideToast);
+    }, showError);
+
   return (
     <Screen>
       <Header flat title={item?.name ?? 'Image'} onBack={() => navigation.goBack()}>
-        {item && <Button label="Export" icon="export-variant" onPress={() => void exportItems([item])} />}
+        {image.status === 'ready' && (
+          <Button label="Convert to PDF" icon="file-pdf-box" onPress={() => void convert(image.item)} />
+        )}
+        {item && (
+          <Button
+            label="Export"
+            icon="export-variant"
+            iconOnly={isNarrow}
+            onPress={() => void exportItems([item])}
+          />
+        )}
       </Header>
       {image.status === 'failed' ? (
         <EmptyState
