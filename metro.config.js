@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// SQLite loads as wasm in the browser build.
+// SQLite and Skia load as wasm in the browser build.
 config.resolver.assetExts.push('wasm');
 
 module.exports = config;

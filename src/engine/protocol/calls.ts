@@ -1,6 +1,6 @@
 import type { PageSource } from '@/domain/editPlan';
 import type { PageGeometry, Rect, Rotation, Size } from '@/domain/pageGeometry';
-import type { TextRun } from '@/domain/textRuns';
+import type { TextLine, TextRun } from '@/domain/textRuns';
 
 import type { JobRequest } from './jobs';
 import type { TextEditCalls } from './textEdits';
@@ -12,6 +12,10 @@ export interface RenderRequest extends PageSource {
   size: Size;
   /** The part of `size` to draw. Without it, all is drawn. */
   tile?: Rect;
+  /** Draws only the page's content, or only the file's own annotations and form fields, on white. */
+  layer?: 'content' | 'annotations';
+  /** Stretches of text to paint over with white. */
+  covered?: readonly TextLine[];
 }
 
 export interface PdfSummary {

@@ -62,6 +62,13 @@ export async function renderPage(request: RenderRequest, options?: Partial<CallO
   return `data:image/jpeg;base64,${(await engine().call('renderPage', request, options)).jpeg}`;
 }
 
+export async function renderPageAsJpeg(
+  request: RenderRequest,
+  options?: Partial<CallOptions>,
+): Promise<Uint8Array> {
+  return toByteArray((await engine().call('renderPage', request, options)).jpeg);
+}
+
 export function extractText(page: PageSource, options?: Partial<CallOptions>): Promise<TextRun[]> {
   return engine().call('extractText', page, options);
 }

@@ -1,0 +1,2 @@
+export { applyFilter } from './applyFilter';
+export { type FilterPreview, preparePreview } from './preview';
