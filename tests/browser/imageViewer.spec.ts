@@ -1,6 +1,18 @@
 import { expect, test } from '../support/app';
+import { exported, leave } from '../support/editing';
 import { centreOf } from '../support/finger';
-import { BLUE, GREEN, RED, withExifOrientation, YELLOW } from '../support/imageFixtures';
+import {
+  BLUE,
+  GREEN,
+  quadrantPng,
+  RED,
+  segment,
+  withExifOrientation,
+  YELLOW,
+} from '../support/imageFixtures';
+import { withSegments } from '../support/jpegFixtures';
+import { holdsText } from '../support/pdfReaders';
+import { Viewer } from '../support/pdfViewer';
 import {
   coloursAt,
   downloaded,
@@ -64,4 +76,32 @@ test('an image whose file is gone says so', async ({ app, page }) => {
   await app.item('photo.jpg').tap();
   await expect(page.getByText("This image can't be shown")).toBeVisible();
   await expect(app.button('Retry')).toBeVisible();
+});
+
+test('Convert to PDF adds an upright PDF without the location, and the toast opens it', async ({
+  app,
+  page,
+}) => {
+  const photo = withExifOrientation(
+    withSegments(await quadrantJpeg(page, 900, 600), segment(0xe1, 'GPS-51N')),
+    6,
+  );
+  await importAll(app, [upload('photo.jpg', photo), upload('photo.png', quadrantPng(600, 400, 200))]);
+  const viewer = new Viewer(app);
+  for (const [image, pdf, colours] of [
+    ['photo.jpg', 'photo.pdf', [BLUE, RED, YELLOW, GREEN]],
+    ['photo.png', 'photo (2).pdf', [RED, GREEN, BLUE, YELLOW]],
+  ]) {
+    await app.item(image).tap();
+    await app.button('Convert to PDF').tap();
+    await expect(app.status).toContainText(`Created "${pdf}"`);
+    await app.button('Open').tap();
+    await viewer.drawn(1);
+    await app.button('Fit page').tap();
+    await expect
+      .poll(async () => coloursAt(page, await viewer.sheet(1).boundingBox(), QUARTERS))
+      .toEqual(colours);
+    await leave(app);
+    expect(holdsText(await exported(app, pdf), 'GPS-51N')).toBe(false);
+  }
 });
