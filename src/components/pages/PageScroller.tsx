@@ -6,7 +6,7 @@ import { areaShown } from '@/domain/camera';
 import type { StrokePhase } from '@/domain/fingers';
 import type { Point, Size } from '@/domain/pageGeometry';
 import { pageAt, pageRect, pagesIn, partIn } from '@/domain/pageStack';
-import { suppressTapClicks } from '@/platform/tapClicks';
+import { ownTouches } from '@/platform/ownTouches';
 
 import { PageView } from './PageView';
 import { REPORT_DISTANCE } from './rig';
@@ -50,7 +50,7 @@ export function PageScroller(props: PageScrollerProps): ReactElement {
   };
   const hasTool = onTool !== undefined;
   const gesture = usePageGesture(rig, hasTool, onStroke);
-  useEffect(() => (hasTool ? suppressTapClicks(surface.current) : undefined), [hasTool]);
+  useEffect(() => ownTouches(surface.current, hasTool), [hasTool]);
 
   const [attempt, setAttempt] = useState(0);
   const retry = (): void => {
