@@ -3,7 +3,7 @@ import { pathToFileURL } from 'node:url';
 
 import { Channel } from '@/engine/protocol';
 
-/** The built engine page, spoken to as a tablet's WebView does. `files` holds bytes by path. */
+/** The built engine page, spoken to as a tablet's WebView does. `files` holds bytes by path, and gets what jobs write. */
 export async function startEngine(page, files) {
   let onReady;
   const ready = new Promise((done) => (onReady = done));
@@ -16,6 +16,9 @@ export async function startEngine(page, files) {
     ready: async () => onReady(),
     sizeOf: async ({ path }) => files[path].length,
     read: async ({ path, offset, length }) => files[path].toString('base64', offset, offset + length),
+    write: async ({ path, chunk }) =>
+      void (files[path] = Buffer.concat([files[path] ?? Buffer.alloc(0), Buffer.from(chunk, 'base64')])),
+    report: async () => undefined,
   });
   await page.exposeFunction('toApp', (frame) => engine.receive(frame));
   await page.addInitScript('window.ReactNativeWebView = { postMessage: (frame) => window.toApp(frame) }');
