@@ -113,6 +113,13 @@ export class CellLayout {
     return [this.cellsAbove(top, Math.floor), this.cellsAbove(bottom, Math.ceil)];
   }
 
+  /** The height at which this layout shows what `other` shows at `y`. They have the same cells. */
+  matching(other: CellLayout, y: number): number {
+    const [index] = other.rangeBetween(y, y);
+    if (y <= 0 || index >= Math.min(this.count, other.count)) return y;
+    return y + this.frameOf(index).y - other.frameOf(index).y;
+  }
+
   private sectionOf(index: number): PlacedSection {
     const section = this.sections.find(({ firstIndex, count }) => index < firstIndex + count);
     if (!section) throw new RangeError(`There is no cell ${index}`);

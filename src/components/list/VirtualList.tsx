@@ -71,6 +71,7 @@ export function VirtualList(props: VirtualListProps): ReactElement {
   } = props;
   const scroller = useRef<ScrollView>(null);
   const position = useRef({ offset: 0, setAt: 0 });
+  const beforeResize = useRef<{ layout: CellLayout; offset: number }>(undefined);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [drawn, setDrawn] = useState({ step: 0, contentKey });
   if (drawn.contentKey !== contentKey) setDrawn({ step: 0, contentKey });
@@ -85,32 +86,38 @@ export function VirtualList(props: VirtualListProps): ReactElement {
     if (step !== drawn.step) setDrawn({ step, contentKey });
   };
 
-  useImperativeHandle(ref, () => {
-    const offset = (): number => Math.min(position.current.offset, maxOffset);
-    const scrollTo = (wanted: number): boolean => {
-      const y = Math.max(0, Math.min(wanted, maxOffset));
-      if (y === offset()) return false;
-      scroller.current?.scrollTo({ y, animated: false });
-      follow(y);
-      return true;
-    };
-    return {
-      indexAt: ({ x, y }) => layout.indexAt({ x, y: y + offset() }),
-      gapAt: ({ x, y }) => layout.gapAt({ x, y: y + offset() }),
-      scrollBy(distance) {
-        const hasScrolled = scrollTo(offset() + distance);
-        if (hasScrolled) position.current.setAt = Date.now();
-        return hasScrolled;
-      },
-      reveal(index) {
-        if (!isReady || index < 0 || index >= layout.count) return;
-        const { y, height } = layout.frameOf(index);
-        scrollTo(
-          Math.min(y - spacing.padding, Math.max(offset(), y + height + spacing.padding - size.height)),
-        );
-      },
-    };
+  const offset = (): number => Math.min(position.current.offset, maxOffset);
+  const scrollTo = (wanted: number): boolean => {
+    const y = Math.max(0, Math.min(wanted, maxOffset));
+    if (y === offset()) return false;
+    scroller.current?.scrollTo({ y, animated: false });
+    follow(y);
+    return true;
+  };
+
+  useImperativeHandle(ref, () => ({
+    indexAt: ({ x, y }) => layout.indexAt({ x, y: y + offset() }),
+    gapAt: ({ x, y }) => layout.gapAt({ x, y: y + offset() }),
+    scrollBy(distance) {
+      const hasScrolled = scrollTo(offset() + distance);
+      if (hasScrolled) position.current.setAt = Date.now();
+      return hasScrolled;
+    },
+    reveal(index) {
+      if (!isReady || index < 0 || index >= layout.count) return;
+      const { y, height } = layout.frameOf(index);
+      scrollTo(Math.min(y - spacing.padding, Math.max(offset(), y + height + spacing.padding - size.height)));
+    },
+  }));
+
+  // Turning the tablet changes the number of columns, and the same cells must stay in view.
+  const keepPlace = useEffectEvent(() => {
+    if (!beforeResize.current) return;
+    const y = layout.matching(beforeResize.current.layout, beforeResize.current.offset);
+    beforeResize.current = undefined;
+    scrollTo(y);
   });
+  useLayoutEffect(() => keepPlace(), [size.width]);
 
   useLayoutEffect(() => {
     if (position.current.offset === 0) return;
@@ -142,7 +149,9 @@ export function VirtualList(props: VirtualListProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent: { layout: box } }) => {
         // A screen behind another one has no size in the browser.
-        if (box.width > 0) setSize({ width: box.width, height: box.height });
+        if (box.width === 0) return;
+        if (isReady && box.width !== size.width) beforeResize.current = { layout, offset: offset() };
+        setSize({ width: box.width, height: box.height });
       }}
       onScroll={({ nativeEvent }) => {
         if (Date.now() - position.current.setAt >= ECHO_MS) follow(nativeEvent.contentOffset.y);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
 import { ReorderableList, ReorderGhost } from '@/components/list/ReorderableList';
-import { showError } from '@/components/overlay/Toast';
+import { hideToast, showError } from '@/components/overlay/Toast';
 import type { ScreenProps } from '@/components/routes';
 import { Header, Screen } from '@/components/Screen';
 import { useLayout } from '@/components/useLayout';
@@ -18,7 +18,11 @@ import { askAndInsert } from '../insert';
 import { usePageSelection } from '../usePageSelection';
 
 const SPACING = { padding: 10, gap: 14, tail: 80 };
-const MIN_CELL_WIDTH = { narrow: 130, wide: 160 };
+
+/** A narrow window still gets three columns. */
+function minCellWidth(listWidth: number): number {
+  return listWidth < 600 ? 130 : 160;
+}
 
 export function OrganizerScreen({ navigation, route }: ScreenProps<'Organizer'>): ReactElement {
   const session = getEditSession();
@@ -33,6 +37,7 @@ export function OrganizerScreen({ navigation, route }: ScreenProps<'Organizer'>)
   const insert = (): void =>
     void askAndInsert(session, selection.ids).then((added) => {
       if (!added?.[0]) return;
+      hideToast();
       selection.select(added);
       setRevealed(added[0]);
     }, showError);
@@ -58,7 +63,7 @@ export function OrganizerScreen({ navigation, route }: ScreenProps<'Organizer'>)
           items={pages}
           nameOf={(_page, index) => pageName(index)}
           spacing={SPACING}
-          cells={(width) => pageCells(width, MIN_CELL_WIDTH[isNarrow ? 'narrow' : 'wide'], SPACING)}
+          cells={(width) => pageCells(width, minCellWidth(width), SPACING)}
           selectedIds={selection.ids}
           revealed={revealed}
           onMove={(ids, gap) => applyChange((plan) => movePages(plan, ids, gap))}
