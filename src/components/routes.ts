@@ -2,7 +2,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** Every screen and what it is opened with. */
 export type Routes = {
-  Library: undefined;
+  /** The library scrolls to a new document of the current folder. */
+  Library: { newDocumentId?: string } | undefined;
   Editor: { documentId: string };
   /** These three work on the document that the editor has open. `pageId` is the page that was being read. */
   Organizer: { pageId: string };

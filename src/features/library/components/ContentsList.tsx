@@ -23,6 +23,7 @@ import { liftItem, lightOf, useDropTarget, useItemDrag } from '../drag/itemDrag'
 import { actionsFor, handleItemKey, showItemMenu } from '../itemMenu';
 import { openFolder } from '../store/place';
 import { toggleSelected, useSelection, withSelection } from '../store/selection';
+import { useArrival } from '../store/useArrival';
 
 const GRID_SPACING = { padding: 4, gap: 12, tail: 80 };
 const LIST_SPACING = { ...GRID_SPACING, gap: 8 };
@@ -68,6 +69,8 @@ export function ContentsList({ listing, onFirstIndexChange }: ContentsListProps)
     folderAt: (point) => (isTrash ? undefined : listing.folders[indexAt(point)]?.id),
     scrollBy: (distance) => list.current?.scrollBy(distance) ?? false,
   });
+
+  useArrival(listing.query, (index) => list.current?.reveal(index));
 
   const press = (item: Item, anchor: View | null): void => {
     if (useSelection.getState().isSelecting) toggleSelected(item);

@@ -39,7 +39,7 @@ interface MergeFormProps {
   sources: readonly LibraryDocument[];
   folderId: string;
   onReorder(sources: readonly LibraryDocument[]): void;
-  onMerged(): void;
+  onMerged(merged: LibraryDocument): void;
 }
 
 /** The name is above the list, where the keyboard cannot cover it. */
@@ -64,7 +64,7 @@ export function MergeForm({ sources, folderId, onReorder, onMerged }: MergeFormP
     const request = { documentIds: sources.map(({ id }) => id), folderId, name };
     withProgress('Merging', (task) => mergeDocuments(getLibrary(), request, task)).then(
       (merged) => {
-        onMerged();
+        onMerged(merged);
         showToast({ message: `Merged ${countOf(sources.length, 'PDF')} into "${merged.name}"` });
       },
       (failure: unknown) => {
@@ -85,7 +85,7 @@ export function MergeForm({ sources, folderId, onReorder, onMerged }: MergeFormP
           enterKeyHint="done"
           selectTextOnFocus
           error={error}
-          hint={`Saved in ${describeFolderPath(tree, folderId)}. The originals are kept.`}
+          hint={`It will be saved in ${describeFolderPath(tree, folderId)}. The originals are kept.`}
         />
         <View style={styles.summary}>
           <View style={styles.totals}>

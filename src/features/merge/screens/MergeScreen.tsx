@@ -33,7 +33,7 @@ export function MergeScreen({ navigation, route }: ScreenProps<'Merge'>): ReactE
             sources={sources}
             folderId={folderId}
             onReorder={setSources}
-            onMerged={() => navigation.goBack()}
+            onMerged={({ id }) => navigation.popTo('Library', { newDocumentId: id })}
           />
         )}
       </Screen>
