@@ -26,20 +26,22 @@ const WINDOW = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 const LISTS = {
   Folders: { x: 10, y: 140, width: 340, height: 600 },
   Contents: { x: 360, y: 200, width: 810, height: 600 },
+  Pages: { x: 0, y: 170, width: 1180, height: 650 },
+  'PDFs to merge': { x: 230, y: 280, width: 720, height: 540 },
 };
 const NOWHERE = { x: 0, y: 0, width: 0, height: 0 };
 const backListeners = [];
 
 const scrollers = (name) => screen.queryAllByTestId(`${name} scroller`);
 
-/** The drag detector around one of the two lists. */
+/** The drag detector around one of the lists. */
 function detectorOf(name) {
   return screen
     .UNSAFE_queryAllByType(GestureDetector)
     .find((detector) => within(detector).queryByTestId(`${name} scroller`));
 }
 
-/** Jest has no layout, so the two lists get fixed places and no other view has one. */
+/** Jest has no layout, so the lists get fixed places and no other view has one. */
 function measure(report) {
   const name = Object.keys(LISTS).find((list) => detectorOf(list)?.findByType(View).instance === this);
   const { x, y, width, height } = LISTS[name] ?? NOWHERE;
@@ -117,7 +119,7 @@ export const announced = () =>
   AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([message]) => message);
 
 function centreOf(cell) {
-  const list = cell.props.role === 'treeitem' ? 'Folders' : 'Contents';
+  const list = Object.keys(LISTS).find((name) => scrollers(name)[0]?.findAll((node) => node === cell).length);
   const { left, top, width, height } = Object.assign({}, ...cell.props.style.filter(Boolean));
   const [x, y] = [left + width / 2, top + height / 2];
   return { list, x, y, absoluteX: LISTS[list].x + x, absoluteY: LISTS[list].y + y };

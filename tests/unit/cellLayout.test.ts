@@ -53,3 +53,16 @@ test('every cell is found where it is drawn, and is drawn when in view', () => {
     { seed: 1, numRuns: 50 },
   );
 });
+
+test('the nearest gap is beside a cell in a grid, above or below it in a list, and found from outside', () => {
+  expect(grid.gapAt({ x: 240, y: 30 })).toEqual({ index: 1, line: { x: 222, y: 4, width: 0, height: 60 } });
+  expect(grid.gapAt({ x: 900, y: -50 }).index).toBe(2);
+  expect(grid.gapAt({ x: 10, y: 9000 }).index).toBe(8);
+  const listOf = (count) => new CellLayout([{ count, columns: 1, cellHeight: 60 }], 108, SPACING);
+  expect(listOf(3).gapAt({ x: 5, y: 50 })).toEqual({
+    index: 1,
+    line: { x: 4, y: 70, width: 100, height: 0 },
+  });
+  expect(listOf(3).gapAt({ x: 99, y: -50 }).index).toBe(0);
+  expect(listOf(0).gapAt({ x: 5, y: 5 })).toBeUndefined();
+});
