@@ -1,45 +1,90 @@
 import type { ReactElement } from 'react';
-import { ScrollView, Switch, View } from 'react-native';
+import { ScrollView, StyleSheet, Switch } from 'react-native';
 
-import { Label } from '@/components/Label';
+import { Choice } from '@/components/Choice';
+import { ColorChoice, PEN_COLORS } from '@/components/ColorChoice';
 import type { ScreenProps } from '@/components/routes';
 import { Header, Screen } from '@/components/Screen';
-import { RADIUS, themedStyles, useTheme } from '@/components/theme';
-import { useSettings } from '@/services/settings';
+import { Slider } from '@/components/Slider';
+import { useTheme } from '@/components/theme';
+import { PEN_WIDTH, useSettings } from '@/services/settings';
+
+import { ControlRow, Group, LinkRow, Row } from './rows';
+import { StorageGroup } from './StorageGroup';
+
+const VIEW_MODES = [
+  { value: 'grid', label: 'Grid' },
+  { value: 'list', label: 'List' },
+] as const;
+
+const change = useSettings.setState;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
-  const styles = useStyles();
   const theme = useTheme();
-  const mirrorLayout = useSettings((settings) => settings.mirrorLayout);
+  const settings = useSettings();
   return (
     <Screen>
       <Header title="Settings" onBack={() => navigation.goBack()} />
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.row}>
-          <Label variant="row">Mirror layout</Label>
-          <Switch
-            accessibilityLabel="Mirror layout"
-            value={mirrorLayout}
-            trackColor={{ true: theme.accent, false: theme.secondaryText }}
-            thumbColor={theme.onGradient}
-            // The browser's switch has its own colour for the thumb when it is on.
-            {...{ activeThumbColor: theme.onGradient }}
-            onValueChange={(isOn) => useSettings.setState({ mirrorLayout: isOn })}
+        <Group title="Layout">
+          <Row
+            icon="flip-horizontal"
+            tone="indigo"
+            title="Mirror layout"
+            detail="Puts side panels and toolbars on the other side"
+          >
+            <Switch
+              accessibilityLabel="Mirror layout"
+              value={settings.mirrorLayout}
+              hitSlop={12}
+              trackColor={{ true: theme.accent, false: theme.secondaryText }}
+              thumbColor={theme.onGradient}
+              // The browser's switch has its own colour for the thumb when it is on.
+              {...{ activeThumbColor: theme.onGradient }}
+              onValueChange={(mirrorLayout) => change({ mirrorLayout })}
+            />
+          </Row>
+          <ControlRow icon="view-grid-outline" tone="blue">
+            <Choice
+              label="Default view"
+              options={VIEW_MODES}
+              value={settings.viewMode}
+              onChange={(viewMode) => change({ viewMode })}
+            />
+          </ControlRow>
+        </Group>
+        <Group title="Editing">
+          <ControlRow icon="palette-outline" tone="violet">
+            <ColorChoice
+              label="Default pen colour"
+              colors={PEN_COLORS}
+              value={settings.penColor}
+              onChange={(penColor) => change({ penColor })}
+            />
+          </ControlRow>
+          <ControlRow icon="format-line-weight" tone="pink">
+            <Slider
+              label="Default pen width"
+              {...PEN_WIDTH}
+              value={settings.penWidth}
+              format={(width) => `${width} pt`}
+              onChange={(penWidth) => change({ penWidth })}
+            />
+          </ControlRow>
+          <LinkRow
+            icon="signature-freehand"
+            tone="amber"
+            title="Signatures"
+            detail="Draw, import and delete your saved signatures"
+            onPress={() => navigation.navigate('Signatures')}
           />
-        </View>
+        </Group>
+        <StorageGroup />
       </ScrollView>
     </Screen>
   );
 }
 
-const useStyles = themedStyles((theme) => ({
-  content: { width: '100%', maxWidth: 640, alignSelf: 'center', padding: 16 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    padding: 16,
-    borderRadius: RADIUS.card,
-    backgroundColor: theme.card,
-  },
-}));
+const styles = StyleSheet.create({
+  content: { width: '100%', maxWidth: 640, alignSelf: 'center', gap: 20, padding: 16 },
+});
