@@ -1,10 +1,10 @@
 // Builds src/engine into one HTML file that needs no network: generated/engine.html.
+// Also bundles the scripts that Web to PDF injects, since Hermes keeps no source to inject: generated/webPage.json.
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { build } from 'esbuild';
 
-const OUTPUT = 'generated/engine.html';
 const PDFJS = 'node_modules/pdfjs-dist';
 // The script interpreter (quickjs) is left out: a PDF's scripts never run.
 const DATA = { cmaps: /\.bcmap$/, standard_fonts: /\.(pfb|ttf)$/, wasm: /^(jbig2|openjpeg)\.wasm$/ };
@@ -79,6 +79,13 @@ ${[...workers, ...data].join('\n')}
 </body></html>
 `;
 
+const [guard, capture] = await Promise.all([bundle('webPage/guard'), bundle('webPage/capture')]);
+
 mkdirSync('generated', { recursive: true });
-// An untouched file keeps a running dev server from reloading.
-if (!existsSync(OUTPUT) || readFileSync(OUTPUT, 'utf8') !== html) writeFileSync(OUTPUT, html);
+for (const [path, text] of [
+  ['generated/engine.html', html],
+  ['generated/webPage.json', JSON.stringify({ guard, capture })],
+]) {
+  // An untouched file keeps a running dev server from reloading.
+  if (!existsSync(path) || readFileSync(path, 'utf8') !== text) writeFileSync(path, text);
+}

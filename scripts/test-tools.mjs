@@ -1,4 +1,4 @@
-// Installs the browser and the independent PDF, image and ZIP readers that the tests use.
+// Installs the browser and the independent PDF, image and ZIP readers that the tests use, and OpenSSL for their TLS.
 import { execSync } from 'node:child_process';
 
 import { findChromium, findProgram } from './find-chromium.cjs';
@@ -6,6 +6,7 @@ import { findChromium, findProgram } from './find-chromium.cjs';
 const TOOLS = [
   { program: 'pdftoppm', apt: 'poppler-utils', brew: 'poppler' },
   { program: 'qpdf', apt: 'qpdf', brew: 'qpdf' },
+  { program: 'openssl', apt: 'openssl', brew: 'openssl' },
   { program: 'unzip', apt: 'unzip', brew: 'unzip' },
 ];
 

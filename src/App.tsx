@@ -22,6 +22,7 @@ import { SettingsScreen } from '@/features/settings';
 import { SignaturesScreen } from '@/features/signatures';
 import { StartUp } from '@/features/startUp';
 import { WebCaptureScreen } from '@/features/webCapture';
+import { CookieEraser } from '@/platform/siteData';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -57,6 +58,7 @@ export function App(): ReactElement {
         <SystemTheme>
           <StatusBar style="auto" />
           <EngineHost />
+          <CookieEraser />
           <OverlayHost>
             <StartUp>
               <Screens />

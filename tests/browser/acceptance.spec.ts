@@ -1,4 +1,5 @@
 import { expect, test } from '../support/app';
+import { leave } from '../support/editing';
 import { countTicks, dragged, expectContents, mirror } from '../support/libraryScreen';
 import { makePdf, pdfFile } from '../support/pdfFixtures';
 
@@ -70,13 +71,45 @@ test('check 4: A dropped on its child B is rejected with a shake', async ({ app,
   await expect(app.treeRow('B')).toHaveAttribute('aria-level', '3');
 });
 
-test('Mirror layout swaps the panes, also after a restart', async ({ app }) => {
-  const treeX = async () => (await app.treeRow('Library').boundingBox()).x;
-  expect(await treeX()).toBeLessThan(100);
+test('5: offline, Web to PDF says "No connection" and creates no file', async ({ app, page, context }) => {
+  const address = page.getByRole('textbox', { name: 'Web address' });
+  await app.button('Web to PDF').tap();
+  await address.fill('ftp://example.com');
+  await address.press('Enter');
+  await expect(page.getByText('Only http and https addresses can be opened')).toBeVisible();
+  await context.setOffline(true);
+  await address.fill(' Example.com/a ');
+  await address.press('Enter');
+  await expect(page.getByText("No connection — webpage can't be loaded.")).toBeVisible();
+  await expect(address).toHaveValue('https://example.com/a');
+  await expect(app.button('Save as PDF')).toBeDisabled();
+
+  await context.setOffline(false);
+  await app.button('Retry').tap();
+  await expect(page.getByText('Saving a webpage needs the tablet app')).toBeVisible();
+  await app.button('Back').tap();
+  await expect(page.getByTestId('contents')).toContainText('No documents yet');
+});
+
+test('12: Mirror layout swaps the side panel and the toolbar, also after a restart', async ({
+  app,
+  page,
+}) => {
+  const sideOf = async (part) => ((await part.boundingBox()).x < 590 ? 'left' : 'right');
+  async function sides() {
+    const tree = await sideOf(app.treeRow('Library'));
+    await app.item('a.pdf').tap();
+    const panel = await sideOf(page.getByRole('complementary', { name: 'Side panel' }));
+    const tools = await sideOf(page.getByRole('toolbar', { name: 'Tools' }));
+    await leave(app);
+    return { tree, panel, tools };
+  }
+  await app.pick([pdfFile('a.pdf', await makePdf(1))]);
+  expect(await sides()).toEqual({ tree: 'left', panel: 'left', tools: 'right' });
   await mirror(app);
-  await expect.poll(treeX).toBeGreaterThan(700);
+  expect(await sides()).toEqual({ tree: 'right', panel: 'right', tools: 'left' });
   await app.start();
-  expect(await treeX()).toBeGreaterThan(700);
+  expect(await sides()).toEqual({ tree: 'right', panel: 'right', tools: 'left' });
 });
 
 test('a second tab waits with a clear message, and the first is unharmed', async ({ app, context }) => {

@@ -6,3 +6,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Only the WebView's native half: its own JavaScript decides what is handed to other apps.
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
+  shouldStartLoadWithLockIdentifier: jest.fn(),
+}));
