@@ -43,7 +43,10 @@ export function matchesIn(text: FoldedText, pattern: RegExp): Match[] {
 
 function onOneLine(text: string): string {
   // Cutting may have left half of a surrogate pair.
-  return text.replace(/\s+/g, ' ').replace(/[\x00-\x1f\ud800-\udfff]/gu, '');
+  return text
+    .replace(/(\S-) *\n/g, '$1')
+    .replace(/\s+/g, ' ')
+    .replace(/[\x00-\x1f\ud800-\udfff]/gu, '');
 }
 
 /** The match with some of the page's text around it, as the page spells it. */

@@ -8,6 +8,7 @@ import { serve } from './host';
 import { briefly, closeFile, keptOpen } from './openFiles';
 import { runJob } from './runJob';
 import { scheduled } from './scheduler';
+import { cutOutInk } from './signature';
 import { textRunsOf } from './text';
 import { textEditHandlers } from './textEdits';
 
@@ -38,6 +39,7 @@ serve({
   extractText: scheduled(async ({ path, pageIndex, picture }) =>
     picture ? [] : keptOpen(path).usePage(pageIndex, textRunsOf),
   ),
+  cutOutInk: scheduled(cutOutInk),
   close: async ({ path }) => closeFile(path),
   runJob: ({ jobId, ...request }, { signal }) => runJob(request, signal, jobId),
   ...textEditHandlers,

@@ -62,11 +62,14 @@ export async function storeBytes(
   }
 }
 
-/** What to store of a picked file, with a HEIC turned into a JPEG, or a Refusal with the reason against it. */
+/**
+ * What to store of a picked file, with a HEIC turned into a JPEG, or a Refusal with the reason against it.
+ * `uri` leads the image decoder to the file as it was picked.
+ */
 export async function readPickedFile(
   library: Library,
   picked: PickedFile,
-): Promise<{ type: Exclude<FileType, 'heic'>; content: ByteSource }> {
+): Promise<{ type: Exclude<FileType, 'heic'>; content: ByteSource; uri: string }> {
   // Opening may download or copy the file, so the size that the picker states is judged first.
   checkSize(picked.size ?? 0);
   await library.requireSpace(picked.size ?? 0);
@@ -83,7 +86,10 @@ export async function readPickedFile(
       throw new Refusal(DAMAGED_IMAGE);
     });
   }
-  return type === 'heic' ? { type: 'jpeg', content: await convertHeic(file) } : { type, content: file };
+  const { uri } = file;
+  return type === 'heic'
+    ? { type: 'jpeg', content: await convertHeic(file), uri }
+    : { type, content: file, uri };
 }
 
 export function discardPickedFile(picked: PickedFile): void {

@@ -31,6 +31,8 @@ export type EngineCalls = TextEditCalls & {
   measurePage(input: PageSource): PageGeometry;
   renderPage(input: RenderRequest): { jpeg: string };
   extractText(input: PageSource): TextRun[];
+  /** Gives the ink of an upright JPEG or PNG as a transparent PNG, cropped to it. */
+  cutOutInk(input: { image: string }): Size & { png: string };
   close(input: { path: string }): void;
   /** Runs one of the `WriterJobs`. Its calls to the app carry `jobId`. */
   runJob(input: JobRequest & { jobId: number }): unknown;

@@ -2,7 +2,7 @@ import { toByteArray } from 'base64-js';
 import { create } from 'zustand';
 
 import type { PageSource } from '@/domain/editPlan';
-import type { PageGeometry } from '@/domain/pageGeometry';
+import type { PageGeometry, Size } from '@/domain/pageGeometry';
 import type { Task } from '@/domain/task';
 import type { TextRun } from '@/domain/textRuns';
 import type {
@@ -76,6 +76,15 @@ export function extractText(page: PageSource, options?: Partial<CallOptions>): P
 /** Throws a Refusal with the reason when the run cannot be removed, or the new text cannot be drawn. */
 export function checkTextEdit(request: TextEditRequest, signal?: AbortSignal): Promise<TextEditCheck> {
   return engine().call('checkTextEdit', request, { signal });
+}
+
+/** The ink of an upright JPEG or PNG in base64, as a transparent PNG. Throws a Refusal when there is none. */
+export async function cutOutInk(
+  image: string,
+  signal: AbortSignal,
+): Promise<{ png: Uint8Array; size: Size }> {
+  const { png, ...size } = await engine().call('cutOutInk', { image }, { signal });
+  return { png: toByteArray(png), size };
 }
 
 /** The job may write `outputPaths` and no other file. When this settles, nothing more is written. */

@@ -88,6 +88,7 @@ export function BookmarksTab({ pageIndex, onJump }: TabProps): ReactElement {
           sections={() => [{ count: rows.length, columns: 1, cellHeight: 54 * textScale + 16 }]}
           renderCell={(index, frame) => {
             const { bookmark, pageNumber } = rows[index] as (typeof rows)[number];
+            const place = `Page ${pageNumber}`;
             const menuLabel = `Actions for ${bookmark.label}`;
             return (
               <CellCard
@@ -102,7 +103,11 @@ export function BookmarksTab({ pageIndex, onJump }: TabProps): ReactElement {
                   <Label variant="label" numberOfLines={2}>
                     {bookmark.label}
                   </Label>
-                  <Label variant="detail" color="secondaryText">{`Page ${pageNumber}`}</Label>
+                  {bookmark.label !== place && (
+                    <Label variant="detail" color="secondaryText">
+                      {place}
+                    </Label>
+                  )}
                 </View>
                 <Button
                   label={menuLabel}
