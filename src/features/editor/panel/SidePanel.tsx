@@ -14,7 +14,7 @@ import type { TabProps } from './tabs';
 import { ThumbnailsTab } from './ThumbnailsTab';
 
 const TABS: readonly { tab: PanelTab; label: string; icon: IconName }[] = [
-  { tab: 'thumbnails', label: 'Thumbnails', icon: 'file-multiple-outline' },
+  { tab: 'thumbnails', label: 'Thumbnails', icon: 'view-agenda-outline' },
   { tab: 'bookmarks', label: 'Bookmarks', icon: 'bookmark-outline' },
   { tab: 'search', label: 'Search', icon: 'magnify' },
 ];
