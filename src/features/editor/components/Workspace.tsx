@@ -49,7 +49,7 @@ export function Workspace(): ReactElement {
       {getEditSession().readOnlyReason !== null && <ReadOnlyNotice />}
       <View style={[styles.fill, { flexDirection: rowDirection }]}>
         <View style={styles.fill}>
-          <WithSidePanel canvas={canvas} pageIndex={pageIndex}>
+          <WithSidePanel canvas={canvas} pageIndex={position && pageIndex}>
             <PageCanvas
               ref={canvas}
               pages={pages}

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, type RefObject, useCallback, useEffect } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useCallback, useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { Drawer } from '@/components/Drawer';
@@ -17,8 +17,8 @@ import type { Jump } from './tabs';
 
 interface WithSidePanelProps {
   canvas: RefObject<PageCanvasHandle | null>;
-  /** The page being read. */
-  pageIndex: number;
+  /** The page being read, or null while the canvas opens. */
+  pageIndex: number | null;
   children: ReactNode;
 }
 
@@ -34,12 +34,19 @@ export function WithSidePanel({ canvas, pageIndex, children }: WithSidePanelProp
   // The match may have moved, or be gone.
   useEffect(() => usePanel.setState({ chosen: null }), [pages, edits]);
 
+  // The panel shows before the canvas can move, so an early jump waits for it.
+  const [target, setTarget] = useState<Parameters<Jump> | null>(null);
+  const isOpen = pageIndex !== null;
+  useEffect(() => {
+    if (isOpen && target) void canvas.current?.scrollTo(...target);
+  }, [canvas, isOpen, target]);
+
   const jump: Jump = (pageId, rect) => {
     Keyboard.dismiss();
     usePanel.setState({ isDrawerOpen: false });
-    void canvas.current?.scrollTo(pageId, rect);
+    setTarget([pageId, rect]);
   };
-  const panel = tab && <SidePanel tab={tab} pageIndex={pageIndex} onJump={jump} />;
+  const panel = tab && <SidePanel tab={tab} pageIndex={pageIndex ?? 0} onJump={jump} />;
 
   return (
     <View style={[styles.row, { flexDirection: rowDirection }]}>
