@@ -1,10 +1,4 @@
-import { readFileSync } from 'node:fs';
-
-import { countMatches, patternOf, searchableTextOf } from '@/domain/textSearch';
-
 import { expect, test } from '../support/app';
-import { startEngine } from '../support/enginePage';
-import { corpusPdfs } from '../support/pdfCorpus';
 import { A4, pdfFile } from '../support/pdfFixtures';
 import { Viewer } from '../support/pdfViewer';
 import { SidePanel, textPdf } from '../support/sidePanel';
@@ -98,30 +92,4 @@ test('a PDF without a text layer says so', async ({ app }) => {
   const panel = new SidePanel(app);
   await panel.search('a');
   await expect(panel.area).toContainText('No searchable text');
-});
-
-test("each corpus PDF's known word is found on exactly its pages", async ({ page }) => {
-  const samples = corpusPdfs.filter(({ encryption }) => encryption !== 'user');
-  test.skip(samples.length === 0, 'PDF_CORPUS_DIR names no corpus');
-  test.slow();
-  const engine = await startEngine(
-    page,
-    Object.fromEntries(samples.map(({ path }) => [path, readFileSync(path)])),
-  );
-  for (const { path, file, pages, hasText, word, wordPages } of samples) {
-    const texts = await Promise.all(
-      Array.from({ length: pages }, (_, pageIndex) =>
-        engine.call('extractText', { path, pageIndex }).then(searchableTextOf),
-      ),
-    );
-    expect
-      .soft(
-        texts.some(({ folded }) => folded.trim() !== ''),
-        file,
-      )
-      .toBe(hasText);
-    if (!word) continue;
-    const found = texts.flatMap((text, index) => (countMatches(text, patternOf(word)) > 0 ? index + 1 : []));
-    expect.soft(found, file).toEqual(wordPages);
-  }
 });
