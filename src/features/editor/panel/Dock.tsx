@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { SHADOW, themedStyles, TOUCH_TARGET, useTheme } from '@/components/theme';
 import { useLayout } from '@/components/useLayout';
 import { listenToKeys } from '@/platform/input';
+import { ownTouches } from '@/platform/ownTouches';
 import { SIDE_PANEL_WIDTH, useSettings } from '@/services/settings';
 
 const LEAST_ROOM_BESIDE = 200;
@@ -63,6 +64,7 @@ export function Dock({ children }: { children: ReactNode }): ReactElement {
     return direction !== undefined;
   });
   useEffect(() => listenToKeys(({ key }) => stepByKey(key), grip.current), []);
+  useEffect(() => ownTouches(grip.current, false), []);
 
   return (
     <>

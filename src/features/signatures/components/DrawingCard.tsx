@@ -8,6 +8,7 @@ import { Label } from '@/components/Label';
 import { showError } from '@/components/overlay/Toast';
 import { PAPER, RADIUS, SHADOW, themedStyles } from '@/components/theme';
 import { askBeforeClosing } from '@/platform/closing';
+import { ownTouches } from '@/platform/ownTouches';
 import { SignaturePad } from '@/platform/signaturePad';
 import type { SignaturePadHandle } from '@/platform/signaturePadTypes';
 
@@ -31,6 +32,9 @@ export function DrawingCard({ onClose }: { onClose(): void }): ReactElement {
   });
   useEffect(() => (isInked ? askBeforeClosing() : undefined), [isInked]);
 
+  const paper = useRef<View>(null);
+  useEffect(() => ownTouches(paper.current, false), []);
+
   const cancel = async (): Promise<void> => {
     if (!isInked || (await mayDiscardDrawing())) onClose();
   };
@@ -50,7 +54,7 @@ export function DrawingCard({ onClose }: { onClose(): void }): ReactElement {
         <ColorChoice compact label="Ink" colors={INKS} value={ink} onChange={setInk} />
         <Button label="Clear" icon="eraser" disabled={!isInked} onPress={() => pad.current?.clear()} />
       </View>
-      <View accessible role="img" aria-label="Signature pad" style={styles.pad}>
+      <View ref={paper} accessible role="img" aria-label="Signature pad" style={styles.pad}>
         <SignaturePad
           ref={pad}
           ink={ink}
