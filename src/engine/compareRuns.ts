@@ -2,6 +2,8 @@ import { placeOnLine, pointOnLine, type TextRun } from '@/domain/textRuns';
 
 /** How far text may seem to move, in font sizes. */
 const TOLERANCE = 0.02;
+/** Fewer letters are found within other text by chance. */
+const MIN_TELLING = 3;
 
 function lettersOf({ text }: TextRun): string[] {
   return [...text.replace(/\s/g, '')];
@@ -69,7 +71,9 @@ export function judgeRemoval(
   const otherLost = unmatched(lost, [removed], textOf, isSame);
 
   const oldText = lettersOf(removed).join('');
-  const isRepeated = now.some((run) => lettersOf(run).join('') === oldText && overlap(removed, run) > 0.5);
+  const repeats = (text: string): boolean =>
+    text === oldText || (oldText.length >= MIN_TELLING && text.includes(oldText));
+  const isRepeated = now.some((run) => repeats(lettersOf(run).join('')) && overlap(removed, run) > 0.5);
   const isLeftOver = unmatched(gained.flatMap(lettersOf), otherLost.flatMap(lettersOf), String).length > 0;
   if (otherLost.length === lost.length || isRepeated || isLeftOver) return 'remains';
 

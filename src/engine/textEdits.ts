@@ -55,7 +55,9 @@ async function requireSound(
   replaced: TextRun,
   before: readonly TextRun[],
 ): Promise<void> {
-  const verdict = judgeRemoval(replaced, before, await textRunsOf(await trial.getPage(1)));
+  const after = await textRunsOf(await trial.getPage(1));
+  // A page that has become a picture had nothing to remove.
+  const verdict = before.length === 0 ? 'clean' : judgeRemoval(replaced, before, after);
   if (verdict === 'remains') throw new Refusal('This text cannot be fully removed from the page');
   if (verdict === 'disturbs') throw new Refusal('This text cannot be removed without changing other text');
   if (await hides(await trial.getPage(2), replaced))

@@ -2,11 +2,15 @@ import type { TextEdit } from '@/domain/annotations';
 import type { PageSource } from '@/domain/editPlan';
 import type { TextRun } from '@/domain/textRuns';
 
+export type TextLook = Pick<TextEdit, 'font' | 'color'>;
+
 export interface TextEditRequest {
   page: PageSource;
   /** One of the runs that `extractText` gives for the page. */
   replaced: TextRun;
   text: string;
+  /** The edit that is being typed again. Its look is kept where the page has since become a picture. */
+  earlier?: TextLook;
 }
 
 /** What the annotation needs beyond the request. */

@@ -1,4 +1,5 @@
-export { type Operand, type Operation, operationsIn, valueIn } from './operations';
+export { type Operand, valueIn } from './operands';
+export { type Operation, operationsIn } from './operations';
 export { OwnResources } from './OwnResources';
 export { contentOf, decoded, resourcesOf, setContent } from './streams';
 export { wrapContent } from './wrapContent';

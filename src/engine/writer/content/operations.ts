@@ -1,7 +1,7 @@
 import { PDFName } from 'pdf-lib';
 
-/** A string is its bytes. A dictionary keeps its keys and values in turn. */
-export type Operand = number | boolean | null | Uint8Array | PDFName | Operand[] | { pairs: Operand[] };
+import { endOfInlineImage } from './inlineImages';
+import type { Operand } from './operands';
 
 export interface Operation {
   /** An inline image is one "BI" operation, whose operands are its keys and values in turn. */
@@ -21,8 +21,6 @@ const ESCAPES: Record<string, number> = { n: 10, r: 13, t: 9, b: 8, f: 12 };
 const KEYWORDS = new Map<string, Operand>(Object.entries({ true: true, false: false, null: null }));
 /** Viewers also accept a doubled sign, and a stray minus among the digits. */
 const NUMBER = /^[+-]*(\d+\.?\d*|\.\d*)(-\d+)?/;
-/** Image data can hold "EI" by chance. The real one is followed by this many bytes of plain text. */
-const TEXT_AFTER_IMAGE = 10;
 
 class Scanner {
   offset = 0;
@@ -75,24 +73,6 @@ class Scanner {
       digits += character;
     const pairs = digits.replace(/[^\da-f]/gi, '').match(/..?/g) ?? [];
     return new Uint8Array(pairs.map((pair) => parseInt(pair.padEnd(2, '0'), 16)));
-  }
-
-  /** From after "ID" to after "EI". False when the image never ends. */
-  skipImageData(): boolean {
-    const { bytes } = this;
-    const isText = (byte: number): boolean => byte < 127 && (byte >= 32 || KINDS[byte] === SPACE);
-    for (this.offset++; this.offset < bytes.length; this.offset++) {
-      if (this.peek() !== 'E' || this.peek(1) !== 'I' || this.kindAt(this.offset + 2) !== SPACE) continue;
-      const following = bytes.subarray(this.offset + 2, this.offset + 2 + TEXT_AFTER_IMAGE);
-      const stringStart = following.indexOf('('.charCodeAt(0));
-      if (!following.subarray(0, stringStart < 0 ? undefined : stringStart).every(isText)) continue;
-      // Data in ASCII is all plain text, but what follows the real end also starts like an operation.
-      if (!/^\s*($|[-+.\d/[(<%]|[A-Za-z*]{1,3}($|[\s/[(<]))/.test(String.fromCharCode(...following)))
-        continue;
-      this.offset += 2;
-      return true;
-    }
-    return false;
   }
 
   private kindAt(offset: number): number | undefined {
@@ -148,15 +128,10 @@ export function* operationsIn(bytes: Uint8Array): Generator<Operation> {
       operands.push((Number(number[1]) || 0) * (word.startsWith('-') ? -1 : 1));
     } else if (KEYWORDS.has(word)) operands.push(KEYWORDS.get(word) ?? null);
     else if (word !== 'BI' && outer.length === 0) {
-      if (word === 'ID' && !scanner.skipImageData()) return;
+      if (word === 'ID') scanner.offset = endOfInlineImage(bytes, scanner.offset + 1, operands);
+      if (scanner.offset < 0) return;
       yield { operator: word === 'ID' ? 'BI' : word, operands, start, end: scanner.offset };
       [operands, start] = [[], undefined];
     }
   }
-}
-
-/** The value for a key, in a list of keys and values in turn. */
-export function valueIn(pairs: readonly Operand[], key: string): Operand | undefined {
-  const index = pairs.findIndex((entry, place) => place % 2 === 0 && entry === PDFName.of(key));
-  return index < 0 ? undefined : pairs[index + 1];
 }

@@ -11,11 +11,14 @@ import {
   PDFStream,
 } from 'pdf-lib';
 
+import { dictAt, dictsAt, numberAt } from '../assembly/objects';
+
 /** Nothing for a stream that is damaged, or packed in a way that pdf-lib cannot undo. */
 export function decoded(stream: PDFStream): Uint8Array | undefined {
   if (stream instanceof PDFContentStream) return stream.getUnencodedContents();
   // pdf-lib ignores a predictor, and would give wrong bytes.
-  if (/\/Predictor (?!1\b)/.test(String(stream.dict.lookup(PDFName.of('DecodeParms'))))) return undefined;
+  const parameters = [dictAt(stream.dict, 'DecodeParms'), ...dictsAt(stream.dict, 'DecodeParms')];
+  if (parameters.some((each) => (numberAt(each, 'Predictor') ?? 1) > 1)) return undefined;
   const contents = stream.getContents();
   if (contents.length === 0) return contents;
   try {

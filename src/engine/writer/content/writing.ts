@@ -1,6 +1,6 @@
 import { mergeIntoTypedArray, PDFName, toHexString } from 'pdf-lib';
 
-import type { Operand } from './operations';
+import type { Operand } from './operands';
 
 /** Bytes of a content stream, and the text that takes their place. */
 export interface Splice {

@@ -44,7 +44,11 @@ export interface Glyph {
 
 const SHOWING = new Set(['Tj', 'TJ', "'", '"']);
 const PLAIN_COLOR_SPACE = /^\/(Device(Gray|RGB|CMYK)|Cal(Gray|RGB)|ICCBased)$/;
-const SPACE = 32;
+
+/** The code to which word spacing applies. */
+export function isSpace(code: Uint8Array): boolean {
+  return code.length === 1 && code[0] === 32;
+}
 
 export function resourceIn({ resources }: Drawing, category: string, name?: Operand): PDFObject | undefined {
   return name instanceof PDFName ? dictAt(resources, category)?.lookup(name) : undefined;
@@ -64,7 +68,7 @@ function glyphsShown(place: Place, state: TextState, sections: readonly Place[])
     for (let offset = 0; offset < part.length;) {
       const { size, advance } = font.read(part, offset);
       const code = part.subarray(offset, (offset += size));
-      const spacing = characterSpacing + (size === 1 && code[0] === SPACE ? wordSpacing : 0);
+      const spacing = characterSpacing + (isSpace(code) ? wordSpacing : 0);
       const start = pen();
       state.advance(advance * fontSize);
       show.parts.push({ show, code, start, end: pen(), adjustment: -1000 * (advance + spacing / fontSize) });

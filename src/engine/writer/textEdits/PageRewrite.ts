@@ -2,35 +2,11 @@ import { PDFDict, PDFName, type PDFObject, type PDFPageLeaf, type PDFRef } from 
 
 import { drop, numberAt, valueAt } from '../assembly/objects';
 import { type Operand, operation, OwnResources, setContent, type Splice, spliced, valueIn } from '../content';
-import { type Drawing, type Glyph, type Place, resourceIn, type Show } from './GlyphReader';
+import { type Drawing, type Glyph, type Place, resourceIn } from './GlyphReader';
+import { splicesFor } from './splicesFor';
 
 /** The entries in which marked content says again what its text says. */
 const RETELLINGS = ['ActualText', 'Alt', 'E'];
-
-/** The same operation, which moves over the removed glyphs without showing them. */
-function withoutGlyphs({ operation: { operator }, state, parts }: Show, removed: ReadonlySet<Glyph>): string {
-  const { characterSpacing, wordSpacing } = state;
-  let text = operator === '"' ? operation('Tw', wordSpacing) + operation('Tc', characterSpacing) : '';
-  if (operator === '"' || operator === "'") text += operation('T*');
-  // Neighbouring moves become one, so that the widths of the removed letters do not spell them out.
-  const items: (number[] | number)[] = [];
-  for (const part of parts) {
-    const last = items.at(-1);
-    if (typeof part !== 'number' && !removed.has(part)) {
-      if (Array.isArray(last)) last.push(...part.code);
-      else items.push([...part.code]);
-    } else {
-      const adjustment = typeof part === 'number' ? part : part.adjustment;
-      if (typeof last === 'number') items[items.length - 1] = last + adjustment;
-      else items.push(adjustment);
-    }
-  }
-  const shown = items.map((item) => (Array.isArray(item) ? new Uint8Array(item) : item));
-  if (typeof shown[0] !== 'number' || characterSpacing === 0) return text + operation('TJ', shown);
-  // PDF.js would add character spacing to a move that no glyph precedes.
-  const move = operation('Tc', 0) + operation('TJ', shown.slice(0, 1)) + operation('Tc', characterSpacing);
-  return text + move + operation('TJ', shown.slice(1));
-}
 
 function depthOf({ form }: Drawing): number {
   return form ? 1 + depthOf(form.drawnAt.drawing) : 0;
@@ -48,7 +24,8 @@ export class PageRewrite {
 
   remove(glyphs: ReadonlySet<Glyph>): void {
     const shows = new Set([...glyphs].map(({ show }) => show));
-    for (const show of shows) this.replace(show, withoutGlyphs(show, glyphs));
+    for (const { drawing, ...splice } of splicesFor(shows, glyphs))
+      this.changesTo(drawing).splices.push(splice);
     for (const section of new Set([...shows].flatMap(({ sections }) => sections)))
       this.dropRetellings(section);
     // The innermost first, because a changed form changes the content that draws it.

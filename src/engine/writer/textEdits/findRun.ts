@@ -2,7 +2,7 @@ import { Refusal } from '@/domain/errors';
 import type { Point } from '@/domain/pageGeometry';
 import { placeOnLine, type TextLine, type TextRun } from '@/domain/textRuns';
 
-import type { Glyph } from './GlyphReader';
+import { type Glyph, isSpace } from './GlyphReader';
 import { product } from './TextState';
 
 // Distances are in font sizes.
@@ -10,7 +10,7 @@ import { product } from './TextState';
 const MAX_MISFIT = 0.3;
 /** Stretches of glyphs that fit this nearly as well as the best one cannot be told from it. */
 const SAME_FIT = 0.02;
-/** PDF.js ends a run where text steps back by a fifth of its size. */
+/** A run ends where text steps back this far behind the start of its last letter. */
 const MAX_STEP_BACK = 0.25;
 /** How far off a glyph is drawn again to look bold, or as its shadow. */
 const MAX_COPY_OFFSET = 0.15;
@@ -29,7 +29,7 @@ function distance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
-function isHidden({ show }: Glyph): boolean {
+export function isHidden({ show }: Glyph): boolean {
   return show.state.renderMode === INVISIBLE;
 }
 
@@ -47,15 +47,16 @@ function stretchFrom(
   size: number,
 ): { glyphs: Glyph[]; misfit: number } {
   let best = { count: 0, misfit: Infinity };
-  let reached = 0;
+  let [lastStart, reached] = [0, 0];
   for (let count = 1, glyph = all[index]; glyph; glyph = all[index + count++]) {
     const [start, end] = [placeOnLine(line, glyph.start), placeOnLine(line, glyph.end)];
     // An accent has no width, and may be put anywhere around its letter.
     const isAccent = Math.abs(end.along - start.along) < size * 0.01;
-    const stepBack = reached - start.along;
+    const stepBack = lastStart - start.along;
     if (Math.abs(start.above) > size || stepBack > size * (isAccent ? 1.5 : MAX_STEP_BACK)) break;
     if (start.along > line.length + size * MAX_MISFIT) break;
     if (!isAccent) reached = end.along;
+    if (!isAccent && !isSpace(glyph.code)) lastStart = start.along;
     const misfit = Math.abs(Math.abs(reached) - line.length);
     const isLastAccent = isAccent && best.count === count - 1 && start.along < line.length + size * SAME_FIT;
     if (misfit < best.misfit || isLastAccent) best = { count, misfit };

@@ -7,7 +7,7 @@ import { Typefaces } from '../flattening/Typefaces';
 import type { Jobs } from '../io';
 import { findRun } from './findRun';
 import { GlyphReader } from './GlyphReader';
-import { colorOf, fontOf } from './looks';
+import { lookOf, PLAIN_LOOK } from './looks';
 import { PageRewrite } from './PageRewrite';
 
 /** What bears on how a page and its annotations are drawn. */
@@ -27,14 +27,17 @@ function trialOf(pdf: PDFDocument, page: PDFPage): Promise<Uint8Array> {
 }
 
 export const textEditJobs: Jobs<keyof TextEditJobs> = {
-  tryTextEdit: async ({ page: { path, pageIndex }, replaced, text }, io) => {
+  tryTextEdit: async ({ page: { path, pageIndex }, replaced, text, earlier }, io) => {
     const pdf = await parse(await io.read(path));
     const page = pdf.getPage(pageIndex);
-    const found = findRun(await new GlyphReader(io).glyphsOf(page.node), replaced);
-    const { font, width } = await new Typefaces(pdf.context, io).set(text, fontOf(found));
-    new PageRewrite(page.node).remove(new Set(found.glyphs));
+    const all = await new GlyphReader(io).glyphsOf(page.node);
+    // A page that has become a picture keeps its edits, and they can be typed again.
+    const found = all.length > 0 ? findRun(all, replaced) : undefined;
+    const look = found ? lookOf(found) : (earlier ?? PLAIN_LOOK);
+    const { font, width } = await new Typefaces(pdf.context, io).set(text, look.font);
+    new PageRewrite(page.node).remove(new Set(found?.glyphs));
     return {
-      check: { font, length: width * replaced.fontSize, color: colorOf(found) },
+      check: { font, length: width * replaced.fontSize, color: look.color },
       trial: await trialOf(pdf, page),
     };
   },

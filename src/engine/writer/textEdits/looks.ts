@@ -2,7 +2,8 @@ import { toHexString } from 'pdf-lib';
 
 import type { TextFont } from '@/domain/annotations';
 
-import type { FoundRun } from './findRun';
+import type { TextLook } from '../../protocol';
+import { type FoundRun, isHidden } from './findRun';
 import { product } from './TextState';
 
 const BLACK = '#000000';
@@ -13,7 +14,7 @@ const FILLED_AND_STROKED = 2;
 const MIN_SLANT = 0.1;
 
 /** Counts bold and italics that are faked by drawing twice, by an outline or by leaning. */
-export function fontOf({ first, isDrawnTwice }: FoundRun): TextFont {
+function fontOf({ first, isDrawnTwice }: FoundRun): TextFont {
   const { font, state } = first.show;
   const { renderMode, textMatrix, toPage } = state;
   const [a, b, c, d] = product(textMatrix, toPage);
@@ -33,9 +34,19 @@ function rgbOf(fill: readonly number[]): number[] {
   return black === undefined ? channels : channels.map((ink) => (1 - ink) * (1 - black));
 }
 
-export function colorOf({ first }: FoundRun): string {
+function colorOf({ first }: FoundRun): string {
   const channels = rgbOf(first.show.state.fill);
   const [red = 0, green = 0, blue = 0] = channels.map((channel) => channel ** 2.2);
   if (0.2126 * red + 0.7152 * green + 0.0722 * blue > MAX_LUMINANCE) return BLACK;
   return `#${channels.map((channel) => toHexString(Math.round(channel * 255))).join('')}`;
+}
+
+export const PLAIN_LOOK: TextLook = {
+  font: { family: 'sans-serif', isBold: false, isItalic: false },
+  color: BLACK,
+};
+
+export function lookOf(run: FoundRun): TextLook {
+  // The font of an OCR layer says nothing of the scan under it.
+  return isHidden(run.first) ? PLAIN_LOOK : { font: fontOf(run), color: colorOf(run) };
 }
