@@ -37,7 +37,7 @@ export function retype(page: PlanPage, target: TextRun | TextEdit): void {
       if (edit && typed === replaced.text) return removeAnnotations([edit.id]);
       if (!isStored(page.source)) throw new Refusal(NO_TEXT);
       const text = typed.normalize('NFC');
-      const check = await checkTextEdit({ page: page.source, replaced, text }, signal);
+      const check = await checkTextEdit({ page: page.source, replaced, text, earlier: edit }, signal);
       stopIfCancelled(signal);
       putAnnotation({
         ...(edit ?? newRecord(page, check.color)),
