@@ -11,6 +11,7 @@ import { scheduled } from './scheduler';
 import { cutOutInk } from './signature';
 import { textRunsOf } from './text';
 import { textEditHandlers } from './textEdits';
+import { prepareWriter } from './writerPool';
 
 serve({
   inspect: scheduled(({ path }) =>
@@ -44,3 +45,4 @@ serve({
   runJob: ({ jobId, ...request }, { signal }) => runJob(request, signal, jobId),
   ...textEditHandlers,
 });
+prepareWriter();

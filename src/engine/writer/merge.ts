@@ -1,4 +1,4 @@
-import { Refusal } from '@/domain/errors';
+import { Refusal, refusalAbout } from '@/domain/errors';
 
 import { Binder, createPdf, parse, serialize } from './assembly';
 import type { Jobs } from './io';
@@ -7,11 +7,16 @@ export const merge: Jobs<'merge'>['merge'] = async ({ sources, outputPath }, io)
   const pdf = await createPdf();
   const binder = new Binder(pdf);
   const pageCounts: number[] = [];
-  for (const { path, name } of sources) {
+  const reads: Promise<Uint8Array>[] = [];
+  for (const [index, { path, name }] of sources.entries()) {
     try {
-      pageCounts.push(binder.add(await parse(await io.read(path))));
+      const bytes = await (reads[index] ?? io.read(path));
+      // The next file arrives while this one is worked on.
+      const next = sources[index + 1];
+      if (next) reads[index + 1] = io.read(next.path);
+      pageCounts.push(binder.add(await parse(bytes)));
     } catch (error) {
-      throw error instanceof Refusal ? new Refusal(`${name}: ${error.message}`) : error;
+      throw error instanceof Refusal ? refusalAbout(name, error.message) : error;
     }
     io.report(pageCounts.length / (sources.length + 1));
   }

@@ -1,4 +1,13 @@
-import { arrayAsString, type PDFContext, type PDFDict, PDFName, PDFParser, PDFRef } from 'pdf-lib';
+import { type PDFContext, type PDFDict, PDFName, type PDFObject, PDFParser, PDFRef } from 'pdf-lib';
+
+import { readCrossReferences, textAt } from './crossReferences';
+
+/** One version of an object, and where it ends in the file, or the object stream that holds it does. */
+interface Version {
+  ref: PDFRef;
+  object: PDFObject;
+  end: number;
+}
 
 const END_OF_OBJECT = Uint8Array.from('endobj', (letter) => letter.charCodeAt(0));
 const SKIPS = new Uint8Array(256).fill(END_OF_OBJECT.length);
@@ -19,7 +28,8 @@ function nextObjectEnd(file: Uint8Array, from: number): number {
 }
 
 function textBefore(file: Uint8Array, end: number, earliest = 0): string {
-  return arrayAsString(file.subarray(Math.max(earliest, end - NEARBY), end));
+  const start = Math.max(earliest, end - NEARBY);
+  return textAt(file, start, end - start);
 }
 
 /** The objects that are a plain integer, with the value that each has in every revision. */
@@ -34,7 +44,7 @@ function integerObjects(file: Uint8Array): Map<PDFRef, number[]> {
   return integers;
 }
 
-/** pdf-lib's parser, without its faults in finding the end of a stream and in reading trailers. */
+/** pdf-lib's parser, without its faults in reading stream ends, trailers and objects with several versions. */
 export class FileParser extends PDFParser {
   private lastDict?: PDFDict;
   private integers?: Map<PDFRef, number[]>;
@@ -52,6 +62,33 @@ export class FileParser extends PDFParser {
     });
   }
 
+  /** pdf-lib takes the last version of each object, though only the cross-references say which is current. */
+  override async parseDocument(): Promise<PDFContext> {
+    const { context } = this;
+    const assign = context.assign.bind(context);
+    const firstVersions: Version[] = [];
+    const rivals = new Map<number, Version[]>();
+    context.assign = (ref, object) => {
+      const version = { ref, object, end: this.bytes.offset() };
+      const first = (firstVersions[ref.objectNumber] ??= version);
+      if (first !== version)
+        rivals.set(ref.objectNumber, [...(rivals.get(ref.objectNumber) ?? [first]), version]);
+      assign(ref, object);
+    };
+    await super.parseDocument();
+    context.assign = assign;
+    if (rivals.size === 0) return context;
+
+    const offsetOf = readCrossReferences(this.file);
+    for (const [number, versions] of rivals) {
+      const offset = offsetOf(number) ?? Infinity;
+      const current = versions.find(({ end }) => end > offset) ?? versions.at(-1)!;
+      for (const { ref } of versions) context.delete(ref);
+      assign(current.ref, current.object);
+    }
+    return context;
+  }
+
   protected override parseDict(): PDFDict {
     return (this.lastDict = super.parseDict());
   }
@@ -62,7 +99,7 @@ export class FileParser extends PDFParser {
     const length = this.lastDict?.get(PDFName.Length);
     const stated = length instanceof PDFRef ? (this.integers ??= integerObjects(this.file)).get(length) : [];
     for (const end of (stated ?? []).map((size) => start + size)) {
-      const keyword = /^\s*endstream/.exec(arrayAsString(this.file.subarray(end, end + NEARBY)));
+      const keyword = /^\s*endstream/.exec(textAt(this.file, end, NEARBY));
       if (!keyword) continue;
       this.bytes.moveTo(end + keyword[0].length);
       return end;

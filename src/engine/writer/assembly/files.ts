@@ -9,19 +9,16 @@ import {
   PDFInvalidObject,
   PDFNull,
   PDFRef,
-  PDFStreamWriter,
 } from 'pdf-lib';
 
 import { Refusal } from '@/domain/errors';
 import { REMOVE_PASSWORD } from '@/domain/pdfLimits';
 
 import { FileParser } from './FileParser';
+import { FileWriter } from './FileWriter';
 import { rootsOf, walk } from './objects';
 import { flattenPageTree } from './pageTree';
 import { damagedFile } from './refusals';
-
-/** Larger groups compress better, but a reader must unpack a whole group to get at one object. */
-const OBJECTS_PER_STREAM = 200;
 
 /** Refuses a file that needs an object which pdf-lib could not read. */
 function requireWhole(context: PDFContext): void {
@@ -65,19 +62,12 @@ export async function serialize(pdf: PDFDocument): Promise<Uint8Array> {
   const { context } = pdf;
   const { Root, Info, ID } = context.trailerInfo;
   const used = PDFContext.create();
+  used.header = context.header;
   used.trailerInfo = { Root, Info, ID };
   used.largestObjectNumber = context.largestObjectNumber;
   for (const ref of walk(context, rootsOf(context))) {
     const object = context.lookup(ref);
     if (object) used.assign(ref, object);
   }
-  const bytes = await PDFStreamWriter.forContext(
-    used,
-    Infinity,
-    true,
-    OBJECTS_PER_STREAM,
-  ).serializeToBuffer();
-  // pdf-lib calls every file version 1.7.
-  if (context.header.toString().startsWith('%PDF-2.0')) context.header.copyBytesInto(bytes, 0);
-  return bytes;
+  return new FileWriter(used).serializeToBuffer();
 }

@@ -121,7 +121,8 @@ export function walk(
       waiting.push(object.dict);
     } else if (object instanceof PDFDict || object instanceof PDFArray) {
       visit?.(object);
-      for (const child of object instanceof PDFDict ? object.values() : object.asArray()) waiting.push(child);
+      for (const child of object instanceof PDFDict ? object.values() : object.asArray())
+        if (!(child instanceof PDFName || child instanceof PDFNumber)) waiting.push(child);
     }
   }
   return refs;

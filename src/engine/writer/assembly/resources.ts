@@ -1,18 +1,17 @@
 import {
   arrayAsString,
-  decodePDFRawStream,
   PDFArray,
   type PDFContext,
   PDFDict,
   type PDFDocument,
   PDFName,
   type PDFObject,
-  PDFRawStream,
   PDFStream,
 } from 'pdf-lib';
 
+import { decoded } from '../content';
 import { allFieldsOf } from './forms';
-import { dictAt, dictsAt, hasName, isString, numberAt, rootsOf, valueAt, walk } from './objects';
+import { dictAt, dictsAt, hasName, isString, rootsOf, valueAt, walk } from './objects';
 import { damagedFile } from './refusals';
 
 /** Colour spaces are left alone: they show nothing of a page, and some apply without being named. */
@@ -53,18 +52,6 @@ function namesIn(content: Uint8Array): Set<PDFName> {
   return names;
 }
 
-function decoded(stream: PDFRawStream): Uint8Array | null {
-  if (stream.contents.length === 0) return stream.contents;
-  // pdf-lib ignores predictors, and would give wrong bytes.
-  const parameters = [dictAt(stream.dict, 'DecodeParms'), ...dictsAt(stream.dict, 'DecodeParms')];
-  if (parameters.some((each) => (numberAt(each, 'Predictor') ?? 1) > 1)) return null;
-  try {
-    return decodePDFRawStream(stream).decode();
-  } catch {
-    return null;
-  }
-}
-
 /** Takes out of `unused` what the pages and the form draw with. Gives false if some content could not be read. */
 function strikeUsed(
   pdf: PDFDocument,
@@ -72,7 +59,7 @@ function strikeUsed(
   unused: Set<PDFObject | undefined>,
 ): boolean {
   const { context } = pdf;
-  const namesByStream = new Map<PDFRawStream, Set<PDFName>>();
+  const namesByStream = new Map<PDFStream, Set<PDFName>>();
   let followed = new Set<PDFObject>();
   let isAllRead = true;
 
@@ -103,10 +90,10 @@ function strikeUsed(
     for (const group of [dictAt(dict, 'CharProcs'), dictAt(dict, 'MK'), appearances, ...states])
       for (const value of group?.values() ?? []) follow(value, scopes);
     // A shading's stream holds no operators.
-    if (!(object instanceof PDFRawStream) || valueAt(dict, 'ShadingType')) return;
+    if (!(object instanceof PDFStream) || valueAt(dict, 'ShadingType')) return;
     if (!namesByStream.has(object)) {
       const content = decoded(object);
-      isAllRead &&= content !== null;
+      isAllRead &&= content !== undefined;
       namesByStream.set(object, namesIn(content ?? new Uint8Array()));
     }
     strike(namesByStream.get(object)!, scopes);

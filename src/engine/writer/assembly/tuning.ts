@@ -1,17 +1,29 @@
-import { copyStringIntoBuffer, PDFName, PDFStream } from 'pdf-lib';
+import { copyStringIntoBuffer, PDFName, PDFNumber, PDFRef, PDFStream, PDFXRefStreamParser } from 'pdf-lib';
 
-// Corrections to pdf-lib 1.17.1 that no option or subclass can make.
+// Changes to pdf-lib 1.17.1 that no option or subclass can make. Each keeps the meaning of the call.
 
-const internName = PDFName.of;
-const names = new Map<string, PDFName>();
+function remembered<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new Map<Key, Value>();
+  return (key) => {
+    let value = made.get(key);
+    if (value === undefined) made.set(key, (value = make(key)));
+    return value;
+  };
+}
 
-// It decodes "#2F" but not "#2f", and would write such a name back as another. The cache spares it a pattern match.
-PDFName.of = (text) => {
-  let name = names.get(text);
-  if (!name)
-    names.set(text, (name = internName(text.replace(/#[\da-f]{2}/gi, (code) => code.toUpperCase()))));
-  return name;
-};
+const [makeName, makeNumber, makeRef] = [PDFName.of, PDFNumber.of, PDFRef.of];
+
+// It decodes "#2F" but not "#2f", and would write such a name back as another.
+PDFName.of = remembered((text) => makeName(text.replace(/#[\da-f]{2}/gi, (code) => code.toUpperCase())));
+
+// It formats text for every number and reference that it meets, and a long file has millions.
+PDFNumber.of = remembered(makeNumber);
+const firstGeneration: PDFRef[] = [];
+PDFRef.of = (number, generation = 0) =>
+  generation === 0 ? (firstGeneration[number] ??= makeRef(number)) : makeRef(number, generation);
+
+// It makes a reference of each entry of a cross-reference stream, still under its predictor, and uses none.
+Object.assign(PDFXRefStreamParser.prototype, { parseEntries: () => [] });
 
 // It copies stream data one byte at a time.
 PDFStream.prototype.copyBytesInto = function (this: PDFStream, buffer, start) {
