@@ -1,6 +1,16 @@
-import { type PDFContext, type PDFDict, PDFName, type PDFObject, PDFParser, PDFRef } from 'pdf-lib';
+import {
+  type PDFContext,
+  type PDFDict,
+  PDFName,
+  type PDFObject,
+  PDFParser,
+  PDFRef,
+  PDFStream,
+} from 'pdf-lib';
 
 import { readCrossReferences, textAt } from './crossReferences';
+import { hasName } from './objects';
+import { parseOnDemand, unpack } from './packedObjects';
 
 /** One version of an object, and where it ends in the file, or the object stream that holds it does. */
 interface Version {
@@ -53,13 +63,7 @@ export class FileParser extends PDFParser {
     super(file);
     // Streams are views of the file, which is then in memory once.
     this.bytes.slice = (start, end) => file.subarray(start, end);
-    // The last cross-reference stream of a linearized file names no Info or Encrypt, and would erase them.
-    const trailer: PDFContext['trailerInfo'] = {};
-    Object.defineProperty(this.context, 'trailerInfo', {
-      get: () => trailer,
-      set: (next: object) =>
-        Object.assign(trailer, Object.fromEntries(Object.entries(next).filter(([, value]) => value))),
-    });
+    parseOnDemand(this.context);
   }
 
   /** pdf-lib takes the last version of each object, though only the cross-references say which is current. */
@@ -87,6 +91,21 @@ export class FileParser extends PDFParser {
       assign(current.ref, current.object);
     }
     return context;
+  }
+
+  protected override parseDictOrStream(): PDFDict | PDFStream {
+    const object = super.parseDictOrStream();
+    if (!(object instanceof PDFStream)) return object;
+    const { context } = this;
+    if (hasName(object.dict, 'Type', 'ObjStm')) {
+      unpack(object, (ref, member) => context.assign(ref, member));
+    } else if (hasName(object.dict, 'Type', 'XRef')) {
+      // pdf-lib would forget what an earlier one said, and the last of a linearized file says little.
+      for (const key of ['Root', 'Encrypt', 'Info', 'ID'] as const)
+        context.trailerInfo[key] = object.dict.get(PDFName.of(key)) ?? context.trailerInfo[key];
+    } else return object;
+    // It has been dealt with, so pdf-lib gets nothing to read again.
+    return context.obj({});
   }
 
   protected override parseDict(): PDFDict {

@@ -3,7 +3,6 @@ import {
   PDFCrossRefStream,
   PDFHeader,
   PDFName,
-  type PDFObject,
   PDFObjectStream,
   PDFRawStream,
   type PDFRef,
@@ -14,8 +13,7 @@ import {
 
 import { deflate } from '../images/zlib';
 import { put } from './objects';
-
-type Numbered = [PDFRef, PDFObject];
+import { type Numbered, usedObjects } from './packedObjects';
 
 /** Larger groups compress better, but a reader must unpack a whole group to get at one object. */
 const OBJECTS_PER_STREAM = 400;
@@ -28,7 +26,7 @@ async function compressed(stream: PDFStream): Promise<PDFRawStream> {
   return PDFRawStream.of(stream.dict, await deflate(stream.getContents()));
 }
 
-/** Lays a file out as pdf-lib's PDFStreamWriter does, but with the platform's zlib, which is several times as fast. */
+/** Lays a file out as PDFStreamWriter does, but leaves out unused objects, and uses the platform's faster zlib. */
 export class FileWriter extends PDFWriter {
   constructor(context: PDFContext) {
     super(context, Infinity);
@@ -49,7 +47,7 @@ export class FileWriter extends PDFWriter {
     };
 
     const groups: { ref: PDFRef; members: Numbered[] }[] = [];
-    for (const numbered of context.enumerateIndirectObjects()) {
+    for (const numbered of Object.values(usedObjects(context))) {
       const [ref, object] = numbered;
       if (object instanceof PDFStream || ref.generationNumber !== 0) {
         place(numbered);

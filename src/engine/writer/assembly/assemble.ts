@@ -9,7 +9,7 @@ import { parse } from './files';
 import { dropXfa } from './forms';
 import { importPages } from './importing';
 import { blankPage, duplicatePage, showPicture } from './newPages';
-import { numberAt, put } from './objects';
+import { drop, numberAt, put } from './objects';
 import { movePageLabels } from './pageLabels';
 import { pageRefsOf, setPages } from './pageTree';
 import { damagedFile } from './refusals';
@@ -43,6 +43,8 @@ async function arrange(pdf: PDFDocument, { main, pages }: PagePlan, io: JobIo): 
   for (const { path } of stored) {
     if (refsByPath.has(path)) continue;
     const other = await parse(await io.read(path));
+    // Its tags stay behind, so they need no pruning.
+    drop(other.catalog, 'StructTreeRoot');
     refsByPath.set(path, importPages(other, keepPages(other, sourcesIn(path)), pdf).pages.values());
   }
   setPages(

@@ -37,7 +37,11 @@ export function pinJumps(pdf: PDFDocument): Jump[] {
     jumps.push({ holder, key, destination });
   };
   if (valueAt(pdf.catalog, 'OpenAction') instanceof PDFArray) add(pdf.catalog, 'OpenAction');
-  walk(pdf.context, [pdf.context.trailerInfo.Root!], (holder) => {
+  // Structure tags hold no jumps, and are often most of the file.
+  const roots = pdf.catalog
+    .entries()
+    .flatMap(([key, value]) => (key === PDFName.of('StructTreeRoot') ? [] : value));
+  walk(pdf.context, roots, (holder) => {
     if (!(holder instanceof PDFDict)) return;
     if (hasName(holder, 'S', 'GoTo')) add(holder, 'D');
     else if (holder.has(PDFName.of('Dest')) && (valueAt(holder, 'Rect') || valueAt(holder, 'Title')))
@@ -55,5 +59,6 @@ export function pinJumps(pdf: PDFDocument): Jump[] {
 
 /** Makes the jumps do without names, which may mean something else in another file. */
 export function spellOut(jumps: readonly Jump[]): void {
-  for (const { holder, key, destination } of jumps) put(holder, key, destination?.clone());
+  for (const { holder, key, destination } of jumps)
+    if (valueAt(holder, key)) put(holder, key, destination?.clone());
 }

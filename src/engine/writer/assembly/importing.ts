@@ -37,7 +37,7 @@ export class Copier {
     private readonly target: PDFDocument,
   ) {
     const { catalog } = source;
-    this.leftBehind = new Set([undefined, catalog, catalog.Pages(), dictAt(catalog, 'StructTreeRoot')]);
+    this.leftBehind = new Set([undefined, catalog, catalog.Pages()]);
   }
 
   has(object: PDFObject): boolean {

@@ -100,6 +100,14 @@ export function rootsOf({ trailerInfo }: PDFContext): PDFObject[] {
   return [trailerInfo.Root, trailerInfo.Info, trailerInfo.ID].filter((root) => root !== undefined);
 }
 
+/** Adds what a dictionary, an array or a stream holds, as far as it may lead further. */
+export function addContentsTo(list: PDFObject[], object: PDFObject): void {
+  if (object instanceof PDFStream) list.push(object.dict);
+  else if (object instanceof PDFDict || object instanceof PDFArray)
+    for (const child of object instanceof PDFDict ? object.values() : object.asArray())
+      if (!(child instanceof PDFName || child instanceof PDFNumber)) list.push(child);
+}
+
 /**
  * Gives every reference that can be reached from `roots`. On the way, `visit` sees each dictionary and array
  * before its contents are followed, so it may change them.
@@ -107,23 +115,19 @@ export function rootsOf({ trailerInfo }: PDFContext): PDFObject[] {
 export function walk(
   context: PDFContext,
   roots: readonly PDFObject[],
-  visit?: (container: PDFDict | PDFArray) => void,
+  visit: (container: PDFDict | PDFArray) => void,
 ): Set<PDFRef> {
   const refs = new Set<PDFRef>();
   const waiting = [...roots];
-  for (let object = waiting.pop(); object; object = waiting.pop()) {
-    if (object instanceof PDFRef) {
-      if (refs.has(object)) continue;
-      refs.add(object);
-      const target = context.lookup(object);
+  for (let item = waiting.pop(); item; item = waiting.pop()) {
+    if (item instanceof PDFRef) {
+      const target = refs.has(item) ? undefined : context.lookup(item);
+      refs.add(item);
       if (target) waiting.push(target);
-    } else if (object instanceof PDFStream) {
-      waiting.push(object.dict);
-    } else if (object instanceof PDFDict || object instanceof PDFArray) {
-      visit?.(object);
-      for (const child of object instanceof PDFDict ? object.values() : object.asArray())
-        if (!(child instanceof PDFName || child instanceof PDFNumber)) waiting.push(child);
+      continue;
     }
+    if (item instanceof PDFDict || item instanceof PDFArray) visit(item);
+    addContentsTo(waiting, item);
   }
   return refs;
 }

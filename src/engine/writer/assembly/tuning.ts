@@ -1,4 +1,4 @@
-import { copyStringIntoBuffer, PDFName, PDFNumber, PDFRef, PDFStream, PDFXRefStreamParser } from 'pdf-lib';
+import { copyStringIntoBuffer, PDFName, PDFNumber, PDFRef, PDFStream } from 'pdf-lib';
 
 // Changes to pdf-lib 1.17.1 that no option or subclass can make. Each keeps the meaning of the call.
 
@@ -21,9 +21,6 @@ PDFNumber.of = remembered(makeNumber);
 const firstGeneration: PDFRef[] = [];
 PDFRef.of = (number, generation = 0) =>
   generation === 0 ? (firstGeneration[number] ??= makeRef(number)) : makeRef(number, generation);
-
-// It makes a reference of each entry of a cross-reference stream, still under its predictor, and uses none.
-Object.assign(PDFXRefStreamParser.prototype, { parseEntries: () => [] });
 
 // It copies stream data one byte at a time.
 PDFStream.prototype.copyBytesInto = function (this: PDFStream, buffer, start) {
