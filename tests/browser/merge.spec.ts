@@ -41,7 +41,7 @@ test('10: PDFs of 2 and 3 pages merge into a new one of 5, and both stay', async
   const pdf = await exported(app, 'Whole.pdf');
   expect(wordsIn(pdf)).toEqual(['B1', 'B2', 'B3', 'A1', 'A2']);
   expect(damageOf(pdf)).toBe(0);
-  await scroller(app, 'Contents').evaluate((element) => element.scrollTo({ top: 0 }));
+  await scroller(app, 'Contents').evaluate((element) => (element.scrollTop = 0));
   for (const { name, buffer } of files) expect(await exported(app, name)).toEqual(buffer);
 });
 
