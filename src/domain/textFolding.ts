@@ -7,7 +7,7 @@ export const LINE_END_HYPHEN = '\u00ad';
 const UNSPACED = '\\u0e00-\\u0e7f\\u2e80-\\u2fdf\\u3001-\\u9fff\\uf900-\\ufaff\\uff01-\\uff9f';
 /** What composes with the character before it: accents, Hangul letters and the voicing marks of kana. */
 const COMPOSING = '\\u0300-\\u036f\\u064b-\\u065f\\u1160-\\u11ff\\u3099\\u309a\\uff9e\\uff9f';
-const HYPHENS = '\\-\\u00ad\\u2010-\\u2014';
+const HYPHENS = '\\x2d\\u00ad\\u2010-\\u2014';
 
 /** Every piece that folding may change. Plain ASCII, which is most text, is passed over. */
 const PIECES = new RegExp(

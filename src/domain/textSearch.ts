@@ -16,18 +16,24 @@ export function searchableTextOf(runs: readonly TextRun[]): FoldedText {
   return foldText(joinRuns(runs).text);
 }
 
-function patternFor(piece: string): string {
+/** A hyphen with its space, a lam with a letter that it forms a ligature with, or one character. */
+const QUERY_PIECES = /- ?|\u0644[\u0627\u062c\u062d\u062e\u0645]|[^]/gu;
+/** In a shorter query, a lam and an alef in either order would find every Arabic article. */
+const LEAST_LENGTH_FOR_SWAPS = 4;
+
+function patternFor(piece: string, queryLength: number): string {
   if (piece.startsWith('-')) return `(?:${piece}|${LINE_END_HYPHEN})`;
+  // PDF.js spells a ligature out before it turns right-to-left text round, which swaps the letters.
+  if (piece.startsWith('\u0644') && piece.length === 2 && queryLength >= LEAST_LENGTH_FOR_SWAPS)
+    return `(?:${piece}|${[...piece].reverse().join('')})`;
   return piece === ' ' ? ' +' : piece.replace(/[.*+?^${}()|[\]\\]/, '\\$&');
 }
 
 /** What finds the typed text in folded text. Null when there is nothing to look for. */
 export function patternOf(typed: string): RegExp | null {
-  const pieces = foldText(typed.replace(/\s+/g, ' '))
-    .folded.replace(/ +/g, ' ')
-    .trim()
-    .match(/- ?|[^]/gu);
-  return pieces && new RegExp(pieces.map(patternFor).join(`${LINE_END_HYPHEN}?`), 'gi');
+  const query = foldText(typed.replace(/\s+/g, ' ')).folded.replace(/ +/g, ' ').trim();
+  const pieces = query.match(QUERY_PIECES)?.map((piece) => patternFor(piece, query.length));
+  return pieces ? new RegExp(pieces.join(`${LINE_END_HYPHEN}?`), 'gi') : null;
 }
 
 export function countMatches({ folded }: FoldedText, pattern: RegExp): number {

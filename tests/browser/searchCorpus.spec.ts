@@ -7,8 +7,16 @@ import { countMatches, patternOf, searchableTextOf } from '@/domain/textSearch';
 import { startEngine } from '../support/enginePage';
 import { corpusPdfs } from '../support/pdfCorpus';
 
+/** For files whose manifest entry has no word. Each holds a ligature. */
+const MORE_WORDS = {
+  'arabic-cid-font.pdf': { word: 'الخطوط العربية', wordPages: [1] },
+  'ligatures-offset-cropbox.pdf': { word: 'fiflffi', wordPages: [1] },
+};
+
 test("each corpus PDF's known word is found on exactly its pages", async ({ page }) => {
-  const samples = corpusPdfs.filter(({ encryption }) => encryption !== 'user');
+  const samples = corpusPdfs
+    .filter(({ encryption }) => encryption !== 'user')
+    .map((sample) => ({ ...sample, ...MORE_WORDS[sample.file] }));
   test.skip(samples.length === 0, 'PDF_CORPUS_DIR names no corpus');
   test.slow();
   const engine = await startEngine(

@@ -46,6 +46,7 @@ test.each([
   ['narrow and decomposed kana', 'ｶﾞｽ カ\u3099ス カス', 'ガス', ['ｶﾞｽ', 'カ\u3099ス']],
   ['decomposed Hangul', '한글'.normalize('NFD'), '한', ['한'.normalize('NFD')]],
   ['Arabic forms and vowels', 'ﻓﺎﺗﻮﺭﺓ فَاتُورَة فاتـورة', 'فاتورة', ['ﻓﺎﺗﻮﺭﺓ', 'فَاتُورَة', 'فاتـورة']],
+  ['Arabic ligatures that were turned round', 'اخلطوط الخطوط', 'الخطوط', ['اخلطوط', 'الخطوط']],
   ['an alef without its hamza', 'أحمد', 'احمد', ['أحمد']],
   ['characters beyond 16 bits', '😀 𝐀b 😀', 'ab 😀', ['𝐀b 😀']],
 ])('search finds %s', (_, page, query, expected) => {
@@ -58,6 +59,7 @@ test.each([
   ['re-sign', 'resign'],
   ['a1b', 'a.b'],
   ['각', '가'],
+  ['الخط', 'لا'],
 ])('%j does not match %j', (page, query) => {
   expect(found(page, query)).toEqual([]);
 });

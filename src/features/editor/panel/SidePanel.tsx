@@ -15,8 +15,8 @@ import { ThumbnailsTab } from './ThumbnailsTab';
 
 const TABS: readonly { tab: PanelTab; label: string; icon: IconName }[] = [
   { tab: 'thumbnails', label: 'Thumbnails', icon: 'view-agenda-outline' },
-  { tab: 'bookmarks', label: 'Bookmarks', icon: 'bookmark-outline' },
   { tab: 'search', label: 'Search', icon: 'magnify' },
+  { tab: 'bookmarks', label: 'Bookmarks', icon: 'bookmark-outline' },
 ];
 
 export function SidePanel({ tab, pageIndex, onJump }: TabProps & { tab: PanelTab }): ReactElement {
@@ -27,7 +27,7 @@ export function SidePanel({ tab, pageIndex, onJump }: TabProps & { tab: PanelTab
   return (
     <View role="complementary" aria-label="Side panel" style={styles.panel}>
       <View style={[styles.heading, { flexDirection: rowDirection }]}>
-        <View role="tablist" style={styles.tabs}>
+        <View role="tablist" style={[styles.tabs, { flexDirection: rowDirection }]}>
           {TABS.map((each) => (
             <Pressable
               key={each.tab}
@@ -62,7 +62,7 @@ export function SidePanel({ tab, pageIndex, onJump }: TabProps & { tab: PanelTab
 const useStyles = themedStyles((theme) => ({
   panel: { flex: 1 },
   heading: { gap: 4, padding: 6, borderBottomWidth: 1, borderColor: theme.border },
-  tabs: { flex: 1, flexDirection: 'row', gap: 2 },
+  tabs: { flex: 1, gap: 2 },
   tab: {
     flex: 1,
     height: TOUCH_TARGET,
