@@ -39,19 +39,19 @@ export function ColorChoice({ label, colors, value, onChange, compact }: ColorCh
         </Label>
       )}
       <View role="radiogroup" aria-label={label} style={styles.swatches}>
-        {colors.map((color) => {
-          const isChosen = color.value.toUpperCase() === value.toUpperCase();
+        {colors.map(({ value: color, label: name }) => {
+          const isChosen = color.toUpperCase() === value.toUpperCase();
           return (
             <Pressable
-              key={color.value}
+              key={color}
               role="radio"
-              aria-label={color.label}
+              aria-label={name}
               aria-checked={isChosen}
-              onPress={() => onChange(color.value)}
+              onPress={() => onChange(color)}
               style={({ pressed }) => [styles.target, pressed && styles.pressed]}
             >
               <View style={[styles.ring, isChosen && styles.chosen]}>
-                <View style={[styles.swatch, { backgroundColor: color.value }]} />
+                <View style={[styles.swatch, { backgroundColor: color }]} />
               </View>
             </Pressable>
           );

@@ -7,11 +7,12 @@ import { TOUCH_TARGET } from '@/components/theme';
 import type { Note } from '@/domain/annotations';
 import { grown } from '@/domain/extents';
 import { mapRect, pageToView } from '@/domain/pageGeometry';
-import { getEditSession, useEditState } from '@/services/editing';
+import { useEditState } from '@/services/editing';
 
 import { SearchHighlights } from '../panel';
 import { openNote } from '../tools/notes';
 import { useTools } from '../tools/toolState';
+import { useTextAhead } from '../tools/useTextAhead';
 import { placed, SelectionFrame } from './SelectionFrame';
 
 /** The stroke under the finger, on a layer of its own, so that it redraws nothing else. */
@@ -48,7 +49,8 @@ export function PageOverlay(props: PageOverlayProps): ReactElement {
   const dragged = useTools((state) => (state.dragged?.pageId === page.id ? state.dragged : null));
   const erasedIds = useTools((state) => state.erasedIds);
   const selectedId = useTools((state) => state.selectedId);
-  const opensNotes = useTools((state) => state.tool === null) && getEditSession().readOnlyReason === null;
+  const opensNotes = useTools((state) => state.tool === null);
+  useTextAhead(page);
 
   const annotations = all
     .filter(({ id, pageId }) => pageId === page.id && !erasedIds.has(id))

@@ -8,7 +8,7 @@ import { runsOf } from '@/services/pageText';
 import {
   annotationsOn,
   FINGER_REACH,
-  isStillOpen,
+  isUnchanged,
   type Landing,
   newRecord,
   putAnnotation,
@@ -41,7 +41,7 @@ export function markupStroke(type: Markup['type'], { page, geometry, point, pixe
     end(isTap) {
       const finish = (rows: readonly TextRow[]): void => {
         const lines = isTap ? tappedText(rows, from, reach) : dragged(rows);
-        if (lines.length > 0 && isStillOpen(page)) putAnnotation({ ...record, type, lines });
+        if (lines.length > 0 && isUnchanged(page)) putAnnotation({ ...record, type, lines });
       };
       if (knownRows) finish(knownRows);
       else reading.then(finish).catch(showError);

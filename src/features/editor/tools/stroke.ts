@@ -43,7 +43,7 @@ export function removeAnnotations(ids: Iterable<string>): void {
   getEditSession().apply((plan) => withoutAnnotations(plan, new Set(ids)));
 }
 
-/** For work that waited for the engine: by then the page may have been changed, or its document closed. */
-export function isStillOpen(page: PlanPage): boolean {
+/** For work that waited for the engine: by then the page may have been changed or deleted. */
+export function isUnchanged(page: PlanPage): boolean {
   return getEditSession().plan.pages.includes(page);
 }

@@ -13,7 +13,7 @@ import { askForText } from '../dialogs/TextDialog';
 import {
   annotationsOn,
   FINGER_REACH,
-  isStillOpen,
+  isUnchanged,
   type Landing,
   newRecord,
   putAnnotation,
@@ -53,7 +53,7 @@ export function retype(page: PlanPage, target: TextRun | TextEdit): void {
 async function editTextAt({ page, point, pixel }: Landing): Promise<void> {
   const edits = annotationsOn(page).filter((annotation) => annotation.type === 'textEdit');
   const runs = await runsOf(page, edits);
-  if (!isStillOpen(page) || isOverlayOpen() || useTools.getState().tool !== 'editText') return;
+  if (!isUnchanged(page) || isOverlayOpen() || useTools.getState().tool !== 'editText') return;
   const target = textAt(runs, edits, point, FINGER_REACH * pixel);
   if (target) retype(page, target);
   else if (runs.some(({ text }) => text.trim() !== ''))
