@@ -1,9 +1,11 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import { PDFDocument, StandardFonts } from 'pdf-lib';
 
 import { expect, test } from '../support/app';
 import { exported, leave, save } from '../support/editing';
 import { changedEdges, Editor, expectNear } from '../support/editorScreen';
-import { damageOf, holdsText, pageTexts } from '../support/pdfReaders';
+import { makePdf } from '../support/pdfFixtures';
+import { damageOf, holdsText, pageTexts, runOn } from '../support/pdfReaders';
 import { coloursAt } from '../support/transfers';
 
 /** The colour on screen at a place of the page, each channel as 0 or 255. */
@@ -308,10 +310,11 @@ test('the canvas follows pages that are turned and deleted under it, and Undo', 
   await editor.expectEdges(editor.marks('shape'), [100, 300, 200, 350]);
 });
 
-test('every button is whole on screen in landscape, portrait and a narrow window', async ({ app, page }) => {
+test('every button is accessible, and whole on screen in landscape, portrait and a narrow window', async ({ app, page }) => {
   await Editor.open(app, 1);
   const names = `Select,Edit Text,Highlight,Underline,Strikeout,Note,Shape,Freehand pen,Eraser,Signature,Undo,Redo,Search,Bookmarks,Thumbnails,Pages,Filters,Resize,Save`;
   await app.button('Shape').tap();
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   for (const [width, height] of [
     [1133, 744],
     [820, 1180],
@@ -323,4 +326,20 @@ test('every button is whole on screen in landscape, portrait and a narrow window
   }
   await app.button('Colour and width').tap();
   await expect(app.dialog.getByRole('radio', { name: 'Blue' })).toBeChecked();
+});
+
+test('a file with an owner password can be read, and its tools say why they are off', async ({ app, page }) => {
+  const locked = runOn(await makePdf(1), 'qpdf', (path) => ['--encrypt', '', 'owner', '256', '--', path, '-']).output;
+  const editor = await Editor.open(app, locked);
+  await expect(page.getByRole('note')).toContainText('Remove the password first');
+  for (const name of ['Freehand pen', 'Signature', 'Pages']) {
+    await app.button(name).tap();
+    await expect(app.alert).toContainText('Remove the password first');
+    await app.button('Dismiss').tap();
+  }
+  await editor.face(1);
+  await editor.drag([100, 300], [100, 200]);
+  expect((await editor.viewer.restingBox(1)).y).toBeLessThan(editor.box.y);
+  await expect(editor.marks()).toHaveCount(0);
+  await leave(app);
 });

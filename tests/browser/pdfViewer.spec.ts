@@ -5,9 +5,13 @@ import { makePdf, pdfFile, writeScan } from '../support/pdfFixtures';
 import { sharpness } from '../support/pdfJudges';
 import { Viewer } from '../support/pdfViewer';
 
+/** With the side panel hidden, so that the pages have all but the tools' width. */
 const open = async (app, pages) => {
   const pdf = await makePdf(pages);
-  return { pdf, viewer: await Viewer.open(app, pdfFile('report.pdf', pdf)) };
+  const viewer = await Viewer.open(app, pdfFile('report.pdf', pdf));
+  await app.button('Thumbnails').tap();
+  await expect.poll(async () => (await viewer.area.boundingBox()).x).toBe(0);
+  return { pdf, viewer };
 };
 const engineFrame = (page) => page.frames().find((frame) => frame.url().includes('engine'));
 
@@ -16,8 +20,8 @@ test('a PDF opens at the width of the screen, follows a finger and glides on', a
   const { pdf, viewer } = await open(app, 3);
   await expect(viewer.indicator).toHaveText('1 of 3');
   const start = await viewer.restingBox(1);
-  expect(start.width).toBeGreaterThan(1120);
-  expect(start.width).toBeLessThan(1180);
+  expect(start.width).toBeGreaterThan(1040);
+  expect(start.width).toBeLessThan(1096);
 
   await app.finger.down({ x: 600, y: 700 });
   await app.finger.moveTo({ x: 500, y: 400 });
@@ -93,9 +97,9 @@ test('the buttons zoom and fit, text is sharp at 400%, and a fit survives turnin
   await expect(viewer.zoom).toHaveText('75%');
 
   await app.button('Fit width').tap();
-  await expect(viewer.zoom).toHaveText('191%');
+  await expect(viewer.zoom).toHaveText('177%');
   await page.setViewportSize({ width: 820, height: 1180 });
-  await expect(viewer.zoom).toHaveText('132%');
+  await expect(viewer.zoom).toHaveText('119%');
 });
 
 test('pages of mixed size, rotation, crop and unit each keep their own shape', async ({ app, page }) => {
@@ -111,7 +115,7 @@ test('pages of mixed size, rotation, crop and unit each keep their own shape', a
     await viewer.expectToShow(pdf, number);
     await page.mouse.wheel(0, 700);
   }
-  await expect(viewer.zoom).toHaveText('75%');
+  await expect(viewer.zoom).toHaveText('69%');
 });
 
 test('a dead engine shows Retry, which draws the page with a new one', async ({ app, page }) => {
@@ -158,10 +162,13 @@ test('a 1,000-page file over 200 MB opens read-only, and only what is shown is r
   const viewer = await Viewer.open(app, path, 'scan.pdf');
   await expect(page.getByText('This file is over 200 MB, so it opens read-only.')).toBeVisible();
   await expect(viewer.indicator).toHaveText('1 of 1,000');
+  await app.button('Highlight').tap();
+  await expect(app.alert).toContainText('Files over 200 MB are read-only');
+  await app.button('Dismiss').tap();
   await viewer.expectToShow(path, 1);
 
   await app.finger.down(page.getByRole('slider', { name: 'Scroll position' }));
-  await app.finger.moveTo({ x: 1160, y: 815 }, 3);
+  await app.finger.moveTo({ x: 1076, y: 815 }, 3);
   await app.finger.up();
   await expect(viewer.indicator).toHaveText('1,000 of 1,000');
   await viewer.expectToShow(path, 1000);
@@ -174,12 +181,12 @@ test('a 1,000-page file over 200 MB opens read-only, and only what is shown is r
 
 test('a poster too large for 25% zooms out until it is seen whole', async ({ app }) => {
   const { pdf, viewer } = await open(app, [{ size: [600, 900], userUnit: 20 }]);
-  await expect(viewer.zoom).toHaveText('10%');
+  await expect(viewer.zoom).toHaveText('9%');
   await viewer.pinch({ x: 600, y: 400, apart: 1000 }, { x: 600, y: 400, apart: 40 });
   await expect(viewer.zoom).toHaveText('4%');
   await expect(app.button('Zoom out')).toBeDisabled();
   await app.button('Zoom in').tap();
-  await expect(viewer.zoom).toHaveText('9%');
+  await expect(viewer.zoom).toHaveText('8%');
   await viewer.expectToShow(pdf, 1);
 });
 
@@ -190,10 +197,10 @@ test('in a narrow window, a toast that stays leaves the controls free', async ({
   const viewer = new Viewer(app);
   await viewer.drawn(1);
   await page.setViewportSize({ width: 500, height: 820 });
-  await expect(viewer.zoom).toHaveText('81%');
+  await expect(viewer.zoom).toHaveText('67%');
   await app.button('Zoom in').tap();
-  await expect(viewer.zoom).toHaveText('100%');
+  await expect(viewer.zoom).toHaveText('75%');
   await app.button('Fit page').tap();
-  await expect(viewer.zoom).toHaveText('81%');
+  await expect(viewer.zoom).toHaveText('67%');
   await expect(app.alert).toBeVisible();
 });

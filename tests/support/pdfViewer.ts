@@ -18,7 +18,7 @@ export class Viewer {
   }
 
   get pages() {
-    return this.app.page.getByRole('img', { name: /^Page \d+$/ });
+    return this.area.getByRole('img', { name: /^Page \d+$/ });
   }
 
   get zoom() {
@@ -34,7 +34,7 @@ export class Viewer {
   }
 
   sheet(number) {
-    return this.app.page.getByRole('img', { name: `Page ${number}`, exact: true });
+    return this.area.getByRole('img', { name: `Page ${number}`, exact: true });
   }
 
   drawn(number) {
