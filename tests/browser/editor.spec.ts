@@ -11,7 +11,9 @@ import { coloursAt } from '../support/transfers';
 /** The colour on screen at a place of the page, each channel as 0 or 255. */
 async function colourAt(editor, place) {
   const { x, y } = editor.onScreen(place);
-  const [colour] = await coloursAt(editor.app.page, { x: x - 2, y: y - 2, width: 4, height: 4 }, [[0.5, 0.5]]);
+  const [colour] = await coloursAt(editor.app.page, { x: x - 2, y: y - 2, width: 4, height: 4 }, [
+    [0.5, 0.5],
+  ]);
   return colour;
 }
 const [WHITE, BLUE] = [
@@ -50,7 +52,10 @@ test('7: Undo twice removes a stroke and a highlight, and Redo restores them', a
   await expect(editor.marks()).toHaveCount(2);
 });
 
-test('11: a signature placed on page 2 is in the same place after saving and reopening', async ({ app, page }) => {
+test('11: a signature placed on page 2 is in the same place after saving and reopening', async ({
+  app,
+  page,
+}) => {
   const editor = await Editor.open(app, 3);
   const showPage2 = async () => {
     await app.button('Fit page').tap();
@@ -94,7 +99,10 @@ test('11: a signature placed on page 2 is in the same place after saving and reo
   await editor.expectEdges(signature, edges);
 });
 
-test('every tool leaves its mark, which is drawn once after reopening and leaves no trace when deleted', async ({ app, page }) => {
+test('every tool leaves its mark, which is drawn once after reopening and leaves no trace when deleted', async ({
+  app,
+  page,
+}) => {
   const editor = await Editor.open(app, 1);
   await app.button('Fit page').tap();
   await editor.face(1);
@@ -106,7 +114,7 @@ test('every tool leaves its mark, which is drawn once after reopening and leaves
   await editor.expectEdges(editor.marks('highlight'), [100, 700, 300, 760]);
   await app.button('Shape').tap();
   await page.getByRole('radio', { name: 'Red' }).tap();
-  await page.getByRole('slider', { name: 'Width' }).press('ArrowRight');
+  await page.getByRole('slider', { name: 'Width', exact: true }).press('ArrowRight');
   for (const [index, shape] of ['Rectangle', 'Ellipse', 'Arrow', 'Line'].entries())
     await editor.use(shape, [60 + index * 120, 400], [160 + index * 120, 480]);
   await editor.expectEdges(editor.marks('shape').nth(1), [180, 400, 280, 480]);
@@ -117,7 +125,7 @@ test('every tool leaves its mark, which is drawn once after reopening and leaves
   await expect(app.dialog.getByRole('textbox')).toBeFocused();
   await editor.type('Note text', 'Ask about the deposit');
 
-  await editor.use('Eraser', [290, 440], [540, 440]);
+  await editor.use('Eraser', [320, 440], [540, 440]);
   await expect(editor.marks('shape')).toHaveCount(2);
   await app.button('Undo').tap();
   await expect(editor.marks('shape')).toHaveCount(4);
@@ -151,7 +159,9 @@ test('every tool leaves its mark, which is drawn once after reopening and leaves
   expect(['deposit', 'Settled'].filter((text) => holdsText(cleaned, text))).toEqual([]);
 });
 
-test('on a turned, cropped page with a unit, marks follow the text and are saved where they were put', async ({ app }) => {
+test('on a turned, cropped page with a unit, marks follow the text and are saved where they were put', async ({
+  app,
+}) => {
   // Shown 800 points wide and 1,000 high, with its lines running down.
   const editor = await Editor.open(app, [{ rotation: 90, cropBox: [50, 420, 500, 400], userUnit: 2 }]);
   await app.button('Fit page').tap();
@@ -249,7 +259,10 @@ test('leaving with unsaved changes asks first', async ({ app, page }) => {
   await leave(app);
 });
 
-test('an engine that dies during Save leaves the old document whole and the work on screen', async ({ app, page }) => {
+test('an engine that dies during Save leaves the old document whole and the work on screen', async ({
+  app,
+  page,
+}) => {
   const editor = await Editor.open(app, 2);
   const saveAndKillEngine = async () => {
     // The engine dies as it hands over the new file.
@@ -310,7 +323,10 @@ test('the canvas follows pages that are turned and deleted under it, and Undo', 
   await editor.expectEdges(editor.marks('shape'), [100, 300, 200, 350]);
 });
 
-test('every button is accessible, and whole on screen in landscape, portrait and a narrow window', async ({ app, page }) => {
+test('every button is accessible, and whole on screen in landscape, portrait and a narrow window', async ({
+  app,
+  page,
+}) => {
   await Editor.open(app, 1);
   const names = `Select,Edit Text,Highlight,Underline,Strikeout,Note,Shape,Freehand pen,Eraser,Signature,Undo,Redo,Search,Bookmarks,Thumbnails,Pages,Filters,Resize,Save`;
   await app.button('Shape').tap();
@@ -328,8 +344,19 @@ test('every button is accessible, and whole on screen in landscape, portrait and
   await expect(app.dialog.getByRole('radio', { name: 'Blue' })).toBeChecked();
 });
 
-test('a file with an owner password can be read, and its tools say why they are off', async ({ app, page }) => {
-  const locked = runOn(await makePdf(1), 'qpdf', (path) => ['--encrypt', '', 'owner', '256', '--', path, '-']).output;
+test('a file with an owner password can be read, and its tools say why they are off', async ({
+  app,
+  page,
+}) => {
+  const locked = runOn(await makePdf(1), 'qpdf', (path) => [
+    '--encrypt',
+    '',
+    'owner',
+    '256',
+    '--',
+    path,
+    '-',
+  ]).output;
   const editor = await Editor.open(app, locked);
   await expect(page.getByRole('note')).toContainText('Remove the password first');
   for (const name of ['Freehand pen', 'Signature', 'Pages']) {

@@ -40,7 +40,7 @@ test('a PDF opens at the width of the screen, follows a finger and glides on', a
     });
   expect(released.y - (await viewer.restingBox(1)).y).toBeGreaterThan(160 + 100);
 
-  await page.keyboard.press('End');
+  await viewer.area.press('End');
   await expect(viewer.indicator).toHaveText('3 of 3');
   await viewer.expectToShow(pdf, 3);
   await app.button('Back').tap();
@@ -67,7 +67,7 @@ test('a pinch zooms around the fingers, and stops at 25% and 400%', async ({ app
   await app.finger.up();
   expect([widest.x - dragged.x, widest.y - dragged.y].map(Math.round)).toEqual([200, 100]);
 
-  await viewer.pinch({ x: 600, y: 400, apart: 1000 }, { x: 600, y: 400, apart: 40 });
+  await viewer.pinch({ x: 540, y: 400, apart: 1000 }, { x: 540, y: 400, apart: 40 });
   await expect(viewer.zoom).toHaveText('25%');
   await expect(app.button('Zoom out')).toBeDisabled();
   await expect(viewer.pages).toHaveCount(3);
@@ -124,7 +124,7 @@ test('a dead engine shows Retry, which draws the page with a new one', async ({ 
   await engineFrame(page).evaluate(() => {
     JSON.parse = () => ({});
   });
-  await page.keyboard.press('End');
+  await viewer.area.press('End');
   await viewer.sheet(12).waitFor();
   await page.locator('iframe').evaluate((frame) => frame.setAttribute('src', 'about:blank'));
   await expect(app.alert).toContainText("Page 12 couldn't be drawn");
@@ -182,7 +182,7 @@ test('a 1,000-page file over 200 MB opens read-only, and only what is shown is r
 test('a poster too large for 25% zooms out until it is seen whole', async ({ app }) => {
   const { pdf, viewer } = await open(app, [{ size: [600, 900], userUnit: 20 }]);
   await expect(viewer.zoom).toHaveText('9%');
-  await viewer.pinch({ x: 600, y: 400, apart: 1000 }, { x: 600, y: 400, apart: 40 });
+  await viewer.pinch({ x: 540, y: 400, apart: 1000 }, { x: 540, y: 400, apart: 40 });
   await expect(viewer.zoom).toHaveText('4%');
   await expect(app.button('Zoom out')).toBeDisabled();
   await app.button('Zoom in').tap();

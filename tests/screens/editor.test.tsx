@@ -20,8 +20,14 @@ const TOUCH = { down: 1, move: 2, up: 3 };
 
 /** One finger over the pages, with the events that the native gesture handler sends. */
 async function stroke(...points) {
-  const [{ handlerTag }] = screen.UNSAFE_getByType(PageCanvas).findByType(GestureDetector).props.gesture.toGestureArray();
-  const steps = [...points.map((point, index) => [index ? TOUCH.move : TOUCH.down, point]), [TOUCH.up, points.at(-1)]];
+  const [{ handlerTag }] = screen
+    .UNSAFE_getByType(PageCanvas)
+    .findByType(GestureDetector)
+    .props.gesture.toGestureArray();
+  const steps = [
+    ...points.map((point, index) => [index ? TOUCH.move : TOUCH.down, point]),
+    [TOUCH.up, points.at(-1)],
+  ];
   for (const [eventType, [x, y]] of steps) {
     const touches = [{ id: 0, x, y }];
     const event = { handlerTag, eventType, allTouches: touches, changedTouches: touches };

@@ -68,13 +68,18 @@ export class Editor {
   }
 
   async expectEdges(mark, edges, tolerance = 1) {
-    await expect(async () => expectNear(await this.edgesOf(mark), edges, tolerance)).toPass({ timeout: 20_000 });
+    await expect(async () => expectNear(await this.edgesOf(mark), edges, tolerance)).toPass({
+      timeout: 20_000,
+    });
   }
 }
 
 export function expectNear(actual, expected, tolerance) {
   const errors = expected.map((value, index) => Math.abs(actual[index] - value));
-  expect(Math.max(...errors), `${actual.map((value) => value.toFixed(1))} against ${expected}`).toBeLessThanOrEqual(tolerance);
+  expect(
+    Math.max(...errors),
+    `${actual.map((value) => value.toFixed(1))} against ${expected}`,
+  ).toBeLessThanOrEqual(tolerance);
 }
 
 /** Where Poppler draws two versions of a page differently, as `[left, top, right, bottom]` in points, or null. */
@@ -84,7 +89,14 @@ export function changedEdges(before, after, number, longSide = 842) {
   for (let index = 0; index < one.data.length; index++) {
     if (Math.abs(one.data[index] - other.data[index]) < 40) continue;
     const [x, y] = [(index >> 2) % one.width, Math.floor((index >> 2) / one.width)];
-    edges.splice(0, 4, Math.min(edges[0], x), Math.min(edges[1], y), Math.max(edges[2], x + 1), Math.max(edges[3], y + 1));
+    edges.splice(
+      0,
+      4,
+      Math.min(edges[0], x),
+      Math.min(edges[1], y),
+      Math.max(edges[2], x + 1),
+      Math.max(edges[3], y + 1),
+    );
   }
   return edges[0] === Infinity ? null : edges.map((edge) => edge / 2);
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { withAnnotation, withoutAnnotations } from '@/domain/annotationEdits';
 import { runOf } from '@/domain/annotations';
@@ -10,10 +10,20 @@ import { simplified } from '@/domain/simplify';
 const PAGE = { box: { x: 50, y: 20, width: 500, height: 700 }, rotation: 0, userUnit: 1 };
 const at = (x, y) => ({ x, y });
 const record = (id, more) => ({ id, pageId: '0', color: '#000000', createdAt: 0, ...more });
-const shape = (kind) => record(kind, { type: 'shape', shape: kind, from: at(100, 100), to: at(300, 200), strokeWidth: 2 });
+const shape = (kind) =>
+  record(kind, { type: 'shape', shape: kind, from: at(100, 100), to: at(300, 200), strokeWidth: 2 });
 const ink = record('ink', { type: 'ink', points: [at(100, 400), at(200, 400)], strokeWidth: 4 });
-const signature = record('signature', { type: 'signature', rect: { x: 100, y: 500, width: 160, height: 40 }, rotation: 0 });
-const note = record('note', { type: 'note', rect: { x: 400, y: 500, width: 24, height: 24 }, rotation: 90, text: 'Hi' });
+const signature = record('signature', {
+  type: 'signature',
+  rect: { x: 100, y: 500, width: 160, height: 40 },
+  rotation: 0,
+});
+const note = record('note', {
+  type: 'note',
+  rect: { x: 400, y: 500, width: 24, height: 24 },
+  rotation: 90,
+  text: 'Hi',
+});
 const line = { origin: at(100, 600), angle: 0, length: 60, ascent: 8, descent: 2 };
 const highlight = record('highlight', { type: 'highlight', lines: [line] });
 const replaced = { ...line, text: 'Rent 900', fontSize: 10 };
@@ -56,7 +66,10 @@ describe('moving and resizing', () => {
   test('a corner follows the finger while the opposite one stays, and the stroke keeps its width', () => {
     const larger = resized(shape('rectangle'), 2, at(50, 20), PAGE);
     expect(larger).toMatchObject({ from: at(100, 100), to: at(350, 220), strokeWidth: 2 });
-    expect(resized(shape('arrow'), 0, at(250, 0), PAGE)).toMatchObject({ from: at(350, 100), to: at(300, 200) });
+    expect(resized(shape('arrow'), 0, at(250, 0), PAGE)).toMatchObject({
+      from: at(350, 100),
+      to: at(300, 200),
+    });
     expect(resized(ink, 2, at(100, 30), PAGE).points).toEqual([at(100, 400), at(300, 400)]);
   });
 
@@ -70,12 +83,15 @@ describe('moving and resizing', () => {
 
   test('no drags take anything off the page, make it vanish, or distort a signature', () => {
     const distance = fc.integer({ min: -2000, max: 2000 });
-    const drags = fc.array(fc.record({ handle: fc.option(fc.nat(3)), by: fc.record({ x: distance, y: distance }) }));
+    const drags = fc.array(
+      fc.record({ handle: fc.option(fc.nat(3)), by: fc.record({ x: distance, y: distance }) }),
+    );
     const kinds = fc.constantFrom(shape('ellipse'), shape('arrow'), ink, signature, note, highlight);
     fc.assert(
       fc.property(kinds, drags, (first, steps) => {
         const last = steps.reduce(
-          (each, { handle, by }) => (handle === null ? moved(each, by, PAGE) : resized(each, handle, by, PAGE)),
+          (each, { handle, by }) =>
+            handle === null ? moved(each, by, PAGE) : resized(each, handle, by, PAGE),
           first,
         );
         const { x, y, width, height } = frameOf(last);
@@ -90,7 +106,10 @@ describe('moving and resizing', () => {
     const size = { width: 160, height: 40 };
     expect(boxAround(at(300, 300), size, PAGE).rect).toEqual({ x: 220, y: 280, ...size });
     const small = { box: { x: 0, y: 0, width: 300, height: 400 }, rotation: 270, userUnit: 2 };
-    expect(boxAround(at(0, 400), size, small)).toEqual({ rect: { x: 0, y: 320, width: 20, height: 80 }, rotation: 270 });
+    expect(boxAround(at(0, 400), size, small)).toEqual({
+      rect: { x: 0, y: 320, width: 20, height: 80 },
+      rotation: 270,
+    });
     const label = { ...PAGE, box: { x: 0, y: 0, width: 80, height: 80 } };
     expect(boxAround(at(40, 40), size, label).rect).toEqual({ x: 20, y: 35, width: 40, height: 10 });
   });
@@ -106,7 +125,9 @@ test('a simplified stroke keeps its ends and stays within the tolerance', () => 
       const kept = simplified(points, 2);
       expect([kept[0], kept.at(-1)]).toEqual([points[0], points.at(-1)]);
       for (const each of points)
-        expect(Math.min(...kept.slice(1).map((to, index) => distanceToSegment(each, kept[index], to)))).toBeLessThanOrEqual(2);
+        expect(
+          Math.min(...kept.slice(1).map((to, index) => distanceToSegment(each, kept[index], to))),
+        ).toBeLessThanOrEqual(2);
     }),
   );
 });

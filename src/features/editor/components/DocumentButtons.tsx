@@ -45,6 +45,6 @@ export function DocumentButtons({ pageId }: { pageId: string }): ReactElement {
 }
 
 const useStyles = themedStyles((theme) => ({
-  buttons: { flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 2 },
+  buttons: { flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   divider: { width: 1, height: 32, marginHorizontal: 4, backgroundColor: theme.border },
 }));

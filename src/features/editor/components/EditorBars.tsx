@@ -25,12 +25,12 @@ interface EditorBarsProps {
 export function EditorBars({ pageId, viewControls }: EditorBarsProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { width, textScale, rowDirection, isMirrored } = useLayout();
+  const { width, textScale, rowDirection } = useLayout();
   const name = useEditState((state) => state.item.name);
   const tool = useTools((state) => state.tool);
   const hasRoom = width >= TWO_BARS_FROM_WIDTH * textScale;
   const options = tool && (
-    <View style={[styles.options, isMirrored && styles.mirrored]}>
+    <View style={[styles.options, { flexDirection: rowDirection }]}>
       <ToolOptions tool={tool} />
     </View>
   );
@@ -42,7 +42,7 @@ export function EditorBars({ pageId, viewControls }: EditorBarsProps): ReactElem
       </Header>
       <View style={[styles.bar, hasRoom && { flexDirection: rowDirection }]}>
         <DocumentButtons pageId={pageId} />
-        {hasRoom && options}
+        {hasRoom && <View style={styles.rest}>{options}</View>}
       </View>
       {!hasRoom && <View style={[styles.bar, styles.third]}>{options ?? viewControls}</View>}
     </>
@@ -57,13 +57,10 @@ const useStyles = themedStyles((theme) => ({
     borderBottomWidth: 1,
     borderColor: theme.border,
   },
+  rest: { flex: 1, justifyContent: 'center' },
   third: { paddingVertical: 0, minHeight: 49, justifyContent: 'center' },
   options: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  mirrored: { justifyContent: 'flex-start' },
 }));

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/Button';
 import { showToast } from '@/components/overlay/Toast';
+import { TOUCH_TARGET } from '@/components/theme';
+import { useLayout } from '@/components/useLayout';
 import { getEditSession } from '@/services/editing';
 
 interface ToolButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'active' | 'onPress'> {
@@ -12,17 +14,19 @@ interface ToolButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'active' 
 
 /** An icon over its name. */
 export function ToolButton({ edits, onPress, ...button }: ToolButtonProps): ReactElement {
+  const { isNarrow } = useLayout();
   const reason = edits ? getEditSession().readOnlyReason : null;
   return (
     <Button
       {...button}
       onPress={reason === null ? onPress : () => showToast({ message: reason, isError: true })}
-      style={[styles.stacked, reason !== null && styles.off]}
+      style={[styles.stacked, isNarrow && styles.tight, reason !== null && styles.off]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', gap: 2, minWidth: 56, paddingHorizontal: 6, paddingVertical: 5 },
+  tight: { minWidth: TOUCH_TARGET, paddingHorizontal: 3 },
   off: { opacity: 0.45 },
 });

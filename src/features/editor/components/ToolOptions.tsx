@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Label } from '@/components/Label';
+import { useLayout } from '@/components/useLayout';
 import type { Annotation } from '@/domain/annotations';
 import { getEditSession, useEditState } from '@/services/editing';
 
@@ -31,8 +32,14 @@ const SHAPES = [
 ] as const;
 
 function Hint({ text }: { text: string }): ReactElement {
+  const { isMirrored } = useLayout();
   return (
-    <Label variant="detail" color="secondaryText" numberOfLines={2} style={styles.hint}>
+    <Label
+      variant="detail"
+      color="secondaryText"
+      numberOfLines={2}
+      style={[styles.hint, { textAlign: isMirrored ? 'left' : 'right' }]}
+    >
       {text}
     </Label>
   );
@@ -96,6 +103,6 @@ export function ToolOptions({ tool }: { tool: Tool }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hint: { flexShrink: 1000, marginHorizontal: 8 },
-  shapes: { flexDirection: 'row', marginRight: 8 },
+  hint: { flex: 1, marginHorizontal: 8 },
+  shapes: { flexDirection: 'row', marginHorizontal: 8 },
 });
