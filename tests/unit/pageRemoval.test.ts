@@ -181,6 +181,13 @@ test('links among inserted pages work, whatever their names mean in the main fil
   expect(linksOf(after)).toEqual([[], [1, 1, 1], [4, 4, 4, 5, 5, 5], [], []]);
 });
 
+test('a page that another program removed, but left a link to, does not come along', async () => {
+  const pages = threePages().pages.replace('@p2 ', '').replace('/Count 3', '/Count 2');
+  const file = rawPdf(threePages({ pages, p1: `/Annots [${link('/Dest [@p2 /Fit]')}]` }));
+  const output = await assembled({ main: await makePdf(1), file }, [{ path: 'file', pageIndex: 0 }]);
+  expect([holdsText(output, 'One'), holdsText(output, SECRET)]).toEqual([true, false]);
+});
+
 test('the remaining fields keep their values', async () => {
   expect(fieldsOf(objectsOf(await withoutSecondPage(FILLED)))).toEqual([
     '1: name = u:Ada',

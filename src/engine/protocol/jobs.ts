@@ -11,7 +11,7 @@ export interface ComposeRequest {
   basePath?: string;
 }
 
-/** What pdf-lib does, each time in a worker of its own. */
+/** What pdf-lib does, in a worker. */
 export type WriterJobs = ImageJobs &
   ResizeJobs &
   TextEditJobs & {

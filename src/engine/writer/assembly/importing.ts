@@ -1,9 +1,12 @@
 import {
   PDFArray,
+  PDFCatalog,
   PDFDict,
   type PDFDocument,
   PDFNull,
   type PDFObject,
+  PDFPageLeaf,
+  PDFPageTree,
   type PDFRef,
   PDFStream,
 } from 'pdf-lib';
@@ -30,14 +33,20 @@ const TIES = ['StructParent', 'StructParents', 'SE'];
 /** Copies objects into another document with all that they refer to, each only once. */
 export class Copier {
   private readonly copies = new Map<PDFRef, PDFRef>();
-  private readonly leftBehind: Set<PDFObject | undefined>;
+  private readonly pages: Set<PDFRef>;
 
   constructor(
     private readonly source: PDFDocument,
     private readonly target: PDFDocument,
   ) {
-    const { catalog } = source;
-    this.leftBehind = new Set([undefined, catalog, catalog.Pages()]);
+    this.pages = new Set(pageRefsOf(source));
+  }
+
+  /** A link may still lead to a page that another program took out of the page tree. */
+  private staysBehind(ref: PDFRef): boolean {
+    const object = this.source.context.lookup(ref);
+    if (object instanceof PDFPageLeaf) return !this.pages.has(ref);
+    return !object || object instanceof PDFCatalog || object instanceof PDFPageTree;
   }
 
   has(object: PDFObject): boolean {
@@ -49,8 +58,8 @@ export class Copier {
     const [from, to] = [this.source.context, this.target.context];
     const waiting: PDFRef[] = [];
     const mapRef = (ref: PDFRef): PDFObject => {
-      if (this.leftBehind.has(from.lookup(ref))) return PDFNull;
       if (!this.copies.has(ref)) {
+        if (this.staysBehind(ref)) return PDFNull;
         this.copies.set(ref, to.nextRef());
         waiting.push(ref);
       }
@@ -102,6 +111,9 @@ export function importPages(
   target: PDFDocument,
 ): { pages: PDFRef[]; copier: Copier } {
   spellOut(jumps);
+  // The higher PDF version covers both.
+  if (String(source.context.header) > String(target.context.header))
+    target.context.header = source.context.header;
   const refs = pageRefsOf(source);
   const originals = refs.map((ref) => pageAt(source, ref));
   for (const page of originals) drop(page, 'B', 'DPart');

@@ -13,7 +13,7 @@ import {
 import type { PageGeometry, Rect } from '@/domain/pageGeometry';
 
 import { addFields, fieldLinesOf } from './forms';
-import { copyOf, drop, itemsAt, put } from './objects';
+import { copyOf, drop, itemsAt, put, valueAt } from './objects';
 import { pageAt } from './pageTree';
 
 export function blankPage({ context }: PDFDocument, { box, rotation, userUnit }: PageGeometry): PDFRef {
@@ -39,13 +39,8 @@ export function duplicatePage(pdf: PDFDocument, original: PDFRef): PDFRef {
     const twin = copyOf(context.lookup(ref, PDFDict), context, (each) => twins.get(each) ?? each) as PDFDict;
     // Tags and article threads know only the original.
     drop(twin, 'StructParent', 'StructParents', 'B');
-    const kids = itemsAt(twin, 'Kids').map((kid) => twins.get(kid as PDFRef) ?? kid);
-    if (kids.length > 0)
-      put(
-        twin,
-        'Kids',
-        kids.filter((kid) => twinRefs.has(kid)),
-      );
+    const kids = itemsAt(twin, 'Kids').filter((kid) => twinRefs.has(kid));
+    if (valueAt(twin, 'Kids')) put(twin, 'Kids', kids);
     context.assign(twinRef, twin);
   }
   addFields(pdf, [...new Set(lines.map((line) => twins.get(line.at(-1)!)!))]);
