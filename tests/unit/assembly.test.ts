@@ -257,6 +257,14 @@ describe('reading and writing', () => {
     expect([textsOf(output), damageOf(output)]).toEqual([['Upstream', 'SECRET-42', 'Three'], 0]);
   });
 
+  test('a lone page in place of the page tree is read', async () => {
+    const pages = '<< /Type /Page /Contents @c1 /Resources @resources >>';
+    expect(textsOf(await assembled({ main: rawPdf(threePages({ pages })) }, [0, 0], 1))).toEqual([
+      'One',
+      'One',
+    ]);
+  });
+
   test('a linearized file keeps its properties, and PDF 2.0 its version', async () => {
     const main = rewritten(
       await makePdf(3),

@@ -31,7 +31,8 @@ export function setPages(pdf: PDFDocument, pages: readonly PDFRef[]): void {
   const { context, catalog } = pdf;
   const tree = PDFPageTree.withContext(context);
   const oldRef = catalog.get(PDFName.of('Pages'));
-  const treeRef = oldRef instanceof PDFRef ? oldRef : context.nextRef();
+  // Some files have a lone page where the tree should be.
+  const treeRef = oldRef instanceof PDFRef && !pages.includes(oldRef) ? oldRef : context.nextRef();
   context.assign(treeRef, tree);
   put(catalog, 'Pages', treeRef);
   put(tree, 'Kids', [...pages]);
