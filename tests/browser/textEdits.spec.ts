@@ -285,6 +285,15 @@ test('an edit that could not be saved faithfully is refused at once, with the re
       under((form) => ({ ...patch(form), Rect: [40, 90, 120, 120] })),
     ),
   ).toBe('accepted');
+  const field = (MK) => () => ({
+    Subtype: 'Widget',
+    FT: 'Tx',
+    T: PDFString.of('Rent'),
+    V: PDFString.of(''),
+    MK,
+  });
+  expect(await outcome(plain, under(field({ BG: [0.9, 0.9, 1] })))).toContain('would hide the change');
+  expect(await outcome(plain, under(field({})))).toBe('accepted');
   const highlight = {
     Subtype: 'Highlight',
     C: [1, 1, 0],

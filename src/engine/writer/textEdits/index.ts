@@ -2,7 +2,7 @@ import type { PDFDocument, PDFPage } from 'pdf-lib';
 
 import type { TextEditJobs } from '../../protocol';
 import { parse, serialize } from '../assembly';
-import { drop, put } from '../assembly/objects';
+import { dictAt, dictsAt, drop, itemsAt, put } from '../assembly/objects';
 import { Typefaces } from '../flattening/Typefaces';
 import type { Jobs } from '../io';
 import { findRun } from './findRun';
@@ -17,6 +17,11 @@ const KEPT_IN_TRIAL = ['Type', 'Pages', 'AcroForm', 'OCProperties'];
 function trialOf(pdf: PDFDocument, page: PDFPage): Promise<Uint8Array> {
   const { context, catalog } = pdf;
   for (const other of pdf.getPages()) if (other !== page) context.delete(other.ref);
+  // Viewers fill in the background of a field that has no appearance, which PDF.js's canvas does not.
+  const filled = context.register(context.stream('0 0 1 1 re f', { Subtype: 'Form', BBox: [0, 0, 1, 1] }));
+  for (const field of dictsAt(page.node, 'Annots'))
+    if (!dictAt(field, 'AP') && itemsAt(dictAt(field, 'MK'), 'BG').length > 0)
+      put(field, 'AP', context.obj({ N: filled }));
   const bare = page.node.clone();
   drop(bare, 'Contents');
   // `parse` has made the page tree flat.
