@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, Switch } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Choice } from '@/components/Choice';
 import { ColorChoice, PEN_COLORS } from '@/components/ColorChoice';
 import type { ScreenProps } from '@/components/routes';
 import { Header, Screen } from '@/components/Screen';
 import { Slider } from '@/components/Slider';
-import { useTheme } from '@/components/theme';
 import { PEN_WIDTH, useSettings } from '@/services/settings';
 
-import { ControlRow, Group, LinkRow, Row } from './rows';
+import { ControlRow, Group, LinkRow, SwitchRow } from './rows';
 import { StorageGroup } from './StorageGroup';
 
 const VIEW_MODES = [
@@ -20,30 +19,20 @@ const VIEW_MODES = [
 const change = useSettings.setState;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
-  const theme = useTheme();
   const settings = useSettings();
   return (
     <Screen>
       <Header title="Settings" onBack={() => navigation.goBack()} />
       <ScrollView contentContainerStyle={styles.content}>
         <Group title="Layout">
-          <Row
+          <SwitchRow
             icon="flip-horizontal"
             tone="indigo"
             title="Mirror layout"
             detail="Puts side panels and toolbars on the other side"
-          >
-            <Switch
-              accessibilityLabel="Mirror layout"
-              value={settings.mirrorLayout}
-              hitSlop={12}
-              trackColor={{ true: theme.accent, false: theme.secondaryText }}
-              thumbColor={theme.onGradient}
-              // The browser's switch has its own colour for the thumb when it is on.
-              {...{ activeThumbColor: theme.onGradient }}
-              onValueChange={(mirrorLayout) => change({ mirrorLayout })}
-            />
-          </Row>
+            value={settings.mirrorLayout}
+            onChange={(mirrorLayout) => change({ mirrorLayout })}
+          />
           <ControlRow icon="view-grid-outline" tone="blue">
             <Choice
               label="Default view"

@@ -1,9 +1,9 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, Switch, View } from 'react-native';
 
 import { Icon, type IconName, IconTile } from '@/components/Icon';
 import { Label } from '@/components/Label';
-import { RADIUS, SHADOW, themedStyles, useTheme } from '@/components/theme';
+import { RADIUS, SHADOW, themedStyles, TOUCH_TARGET, useTheme } from '@/components/theme';
 import type { FolderColor } from '@/domain/items';
 
 /** A titled card of rows. */
@@ -63,6 +63,37 @@ export function Row({ title, detail, children, ...tile }: RowProps): ReactElemen
   );
 }
 
+interface SwitchRowProps extends Omit<RowProps, 'children'> {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  return (
+    <Row {...row}>
+      {/* The switch alone is too small for a thumb. */}
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        style={styles.reach}
+        onPress={() => onChange(!value)}
+      />
+      <Switch
+        accessibilityLabel={row.title}
+        value={value}
+        trackColor={{ true: theme.accent, false: theme.secondaryText }}
+        thumbColor={theme.onGradient}
+        // The browser's switch has its own colour for the thumb when it is on.
+        {...{ activeThumbColor: theme.onGradient }}
+        onValueChange={onChange}
+      />
+    </Row>
+  );
+}
+
 /** A row that leads to another screen. */
 export function LinkRow({ onPress, ...row }: Omit<RowProps, 'children'> & { onPress(): void }): ReactElement {
   const styles = useStyles();
@@ -86,8 +117,9 @@ const useStyles = themedStyles((theme) => ({
   title: { paddingHorizontal: 16 },
   card: { borderRadius: RADIUS.card, backgroundColor: theme.card, boxShadow: SHADOW.card },
   divided: { borderTopWidth: 1, borderColor: theme.border },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingHorizontal: 16, paddingVertical: 12 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 16, paddingHorizontal: 16, paddingVertical: 10 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: TOUCH_TARGET },
   fill: { flex: 1, gap: 2 },
+  reach: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   pressed: { opacity: 0.6 },
 }));
