@@ -27,7 +27,8 @@ export const LOAD_FAILURES = {
   crashed: { title: 'The page stopped working', message: 'It may have needed too much memory.' },
   needsTablet: {
     title: 'Saving a webpage needs the tablet app',
-    message: "A browser doesn't let one site read another. Print the page to a PDF there, then import it.",
+    message:
+      "A browser doesn't let one site read another. Print the page to a PDF from its own tab, then import that.",
   },
 };
 

@@ -108,6 +108,17 @@ test('6: a page in another encoding, and one that scrolls in a pane, print whole
   ).toHaveLength(120);
 });
 
+test('6: a page that forbids reading its files keeps its pictures and styles', async ({
+  site,
+  page,
+  context,
+}) => {
+  await page.goto(`${site.first}/strict.html`);
+  const pixels = pixelsByPatch((await print(context, await capture(page))).pdf);
+  for (const name of ['relative image', 'background in an import'])
+    expect(pixels[name]).toBeGreaterThan(3000);
+});
+
 test('a forged copy runs no script, goes nowhere and loads nothing over http', async ({ site, context }) => {
   const run = 'top.document.title = 1';
   const html = `<META

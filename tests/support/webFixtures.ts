@@ -98,8 +98,15 @@ function filesOf(origins) {
     ],
     '/latin.html': [
       'text/html; charset=windows-1252',
-      Buffer.from('<title>Caf\xe9</title><p>Cr\xe8me br\xfbl\xe9e, 5 \x80', 'latin1'),
+      Buffer.from(
+        '<title>Caf\xe9</title><style>@page { size: A6 }</style><p>Cr\xe8me br\xfbl\xe9e, 5 \x80',
+        'latin1',
+      ),
     ],
+    '/strict.html': html(
+      `<!doctype html><meta http-equiv="Content-Security-Policy" content="connect-src 'none'; require-trusted-types-for 'script'">
+       <link rel="stylesheet" href="css/site.css"><img src="news/red.png"><p class="patch import"></p>`,
+    ),
     '/shell.html': html(
       `<!doctype html><body style="margin: 0; height: 100vh; overflow: hidden">
        <main style="position: fixed; inset: 0; overflow: auto">${paragraphs}</main>`,

@@ -11,8 +11,8 @@ declare const token: string;
 declare const ReactNativeWebView: { postMessage(message: string): void };
 
 async function capture(): Promise<CaptureReply> {
-  // WebKit shows a PDF or an image itself, in a document that holds nothing to copy.
-  if (!/html/.test(document.contentType) && !/^(text|image)\//.test(document.contentType))
+  // WebKit shows a PDF or a film itself, in a document that holds nothing to copy.
+  if (!document.body || !/html|^text\/|^image\//.test(document.contentType))
     return { error: 'it is a file, not a webpage' };
   await loadLazyContent();
   return {
