@@ -1,8 +1,11 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, test } from '../support/app';
+import { quadrantPng } from '../support/imageFixtures';
 import { expectContents, expectTree, numbered } from '../support/libraryScreen';
+import { makePdf } from '../support/pdfFixtures';
 import { seedLibrary } from '../support/seedLibrary';
+import { importAll, upload } from '../support/transfers';
 
 test('the tree follows the WAI-ARIA keys, with F2, Delete and undo', async ({ app, page }) => {
   await seedLibrary(app, ['Bills/Gas/', ...numbered(60, 'F#/'), 'Tax/a.pdf']);
@@ -54,17 +57,18 @@ test('the keys act on the focused item of the contents, and Escape closes a dial
   await expectTree(app, ['Library', 'Tax']);
 });
 
+const scanner = (page) => async (state) => {
+  // The only frame is the hidden engine page, and leaving it out makes a scan much quicker.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ iframes: false }).analyze();
+  const found = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+  );
+  expect.soft(found, state).toEqual([]);
+};
+
 for (const colorScheme of ['light', 'dark']) {
   test(`axe finds no violation in ${colorScheme}`, async ({ app, page }) => {
-    const scan = async (state) => {
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect
-        .soft(
-          violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)),
-          state,
-        )
-        .toEqual([]);
-    };
+    const scan = scanner(page);
     await page.emulateMedia({ colorScheme });
     await scan('empty');
     await seedLibrary(app, ['Tax/2024/a.pdf', 'Bills/', 'b.pdf', 'c.pdf'], { open: 'all' });
@@ -86,5 +90,65 @@ for (const colorScheme of ['light', 'dark']) {
     await scan('Trash');
     await app.button('Settings').tap();
     await scan('Settings');
+  });
+
+  test(`axe finds no violation outside the library in ${colorScheme}`, async ({ app, page }) => {
+    const scan = scanner(page);
+    const tap = (name, role = 'button') =>
+      page.getByRole(role, { name, exact: true }).filter({ visible: true }).first().tap();
+    await page.emulateMedia({ colorScheme });
+    await importAll(app, [
+      upload('a.pdf', await makePdf(2)),
+      upload('b.pdf', await makePdf(1)),
+      upload('c.png', quadrantPng(80, 60)),
+    ]);
+
+    await tap('Web to PDF');
+    await tap('Load');
+    await scan('Web to PDF');
+    await page.getByRole('textbox', { name: 'Web address' }).fill('example.com');
+    await tap('Load');
+    await scan('Web to PDF, not loaded');
+    await tap('Back');
+    await tap('Settings');
+    await tap('Signatures');
+    await scan('Signatures');
+    await tap('Back');
+    await tap('Back');
+    await app.item('c.png').tap();
+    await page.getByRole('img', { name: 'c.png' }).first().waitFor();
+    await scan('image viewer');
+    await tap('Back');
+
+    await app.item('a.pdf').tap();
+    await page.getByRole('img', { name: 'Page 1', exact: true }).first().waitFor();
+    await scan('editor');
+    await tap('Freehand pen');
+    await tap('Bookmarks');
+    await scan('pen and bookmarks');
+    await tap('Search');
+    await page.getByRole('textbox', { name: 'Search text' }).fill('sheet');
+    await page.getByRole('list', { name: 'Search results' }).getByRole('listitem').first().waitFor();
+    await scan('search');
+    for (const name of ['Filters', 'Resize']) {
+      await tap(name);
+      await scan(name);
+      await tap('Back');
+    }
+    await tap('Pages');
+    await page.getByRole('list', { name: 'Pages' }).getByRole('listitem').first().tap();
+    await scan('organizer');
+    await tap('Insert');
+    await scan('Insert');
+    await page.keyboard.press('Escape');
+    await tap('Done');
+    await tap('Back');
+
+    await tap('Select');
+    await app.item('a.pdf').tap();
+    await app.item('b.pdf').tap();
+    await tap('Merge');
+    await page.getByRole('list', { name: 'PDFs to merge' }).waitFor();
+    await scan('Merge');
   });
 }

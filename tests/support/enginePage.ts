@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -20,6 +21,7 @@ export async function startEngine(page, files) {
       void (files[path] = Buffer.concat([files[path] ?? Buffer.alloc(0), Buffer.from(chunk, 'base64')])),
     report: async () => undefined,
   });
+  page.on('request', (request) => expect.soft(request.url()).toMatch(/^(file|blob|data):/));
   await page.exposeFunction('toApp', (frame) => engine.receive(frame));
   await page.addInitScript('window.ReactNativeWebView = { postMessage: (frame) => window.toApp(frame) }');
   await page.goto(pathToFileURL(resolve('generated/engine.html')).href);
