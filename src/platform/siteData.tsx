@@ -41,7 +41,7 @@ export function clearStoredSiteData(): void {
     deleteIfPresent(new Directory(Paths.cache, 'WebKit', 'NetworkCache'));
     return;
   }
-  deleteIfPresent(new Directory(Paths.cache, 'WebView', 'Default', encodeURIComponent('HTTP Cache')));
+  deleteIfPresent(new Directory(Paths.cache, 'WebView', 'Default', 'HTTP Cache'));
   const profile = new Directory(Paths.document.parentDirectory, 'app_webview', 'Default');
   for (const entry of profile.exists ? profile.list() : [])
     if (ANDROID_SITE_DATA.test(decodeURIComponent(entry.name))) entry.delete();

@@ -113,6 +113,9 @@ for (const colorScheme of ['light', 'dark']) {
     await tap('Settings');
     await tap('Signatures');
     await scan('Signatures');
+    await tap('Draw signature');
+    await scan('signature pad');
+    await tap('Cancel');
     await tap('Back');
     await tap('Back');
     await app.item('c.png').tap();
