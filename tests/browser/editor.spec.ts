@@ -177,7 +177,10 @@ test('on a turned, cropped page with a unit, marks follow the text and are saved
   expectNear(changedEdges(editor.pdf, await exported(app, editor.name), 1, 1000), [39, 99, 161, 301], 1);
 });
 
-test('two fingers zoom and draw nothing, and one scrolls once the tool is put down', async ({ app }) => {
+test('two fingers zoom and draw nothing, one scrolls once the tool is put down, and a mouse draws', async ({
+  app,
+  page,
+}) => {
   const editor = await Editor.open(app, 3);
   await editor.face(1);
   await app.button('Freehand pen').tap();
@@ -193,6 +196,14 @@ test('two fingers zoom and draw nothing, and one scrolls once the tool is put do
   await app.finger.swipe({ x: 600, y: 600 }, { x: 600, y: 400 });
   expect((await editor.viewer.restingBox(1)).y).toBeLessThan(zoomed.y - 190);
   await expect(app.button('Undo')).toBeDisabled();
+
+  await app.button('Freehand pen').tap();
+  await page.mouse.move(500, 500);
+  await page.mouse.down();
+  await page.mouse.move(600, 600, { steps: 4 });
+  await page.mouse.up();
+  await expect(app.button('Undo')).toBeEnabled();
+  await expect(editor.marks('ink')).toHaveCount(1);
 });
 
 test('"Rent 900" becomes "Rent 950", and the export holds no 900', async ({ app }) => {

@@ -44,7 +44,8 @@ function Picture({ request, priority, style, onDrawn, onFailure }: PictureProps)
 
   if (uri === null) return null;
   return (
-    <View style={[styles.placed, style]}>
+    // Untouchable, or a mouse would drag the picture away and a touch would end when its tile is replaced.
+    <View style={[styles.placed, styles.untouchable, style]}>
       {/* No cache: pictures of a document must neither pile up in memory nor reach the disk. */}
       <Image
         source={{ uri }}
