@@ -1,4 +1,4 @@
-import { mapPoint, type Matrix, type Rect } from '@/domain/pageGeometry';
+import type { Matrix, Rect } from '@/domain/pageGeometry';
 
 /** What resizing does to one page. */
 export interface Movement {
@@ -13,13 +13,6 @@ export interface Movement {
 /** Files keep numbers as text, and no reader needs a measure to be finer than this. */
 export function rounded(measure: number): number {
   return Math.round(measure * 1e4) / 1e4;
-}
-
-/** Moves a flat list of x and y. */
-export function movedPairs(matrix: Matrix, numbers: readonly number[]): number[] {
-  return numbers.map((value, index) =>
-    rounded(mapPoint(matrix, { x: value, y: value })[index % 2 === 0 ? 'x' : 'y']),
-  );
 }
 
 /** Null when they do not meet. */

@@ -1,6 +1,7 @@
 import { PDFArray, PDFDict, PDFNumber, type PDFObject } from 'pdf-lib';
 
-import { mapRect, type Rect } from '@/domain/pageGeometry';
+import { nearestPointIn } from '@/domain/distances';
+import { boundsOf, mapPoint, mapRect, type Point, type Rect } from '@/domain/pageGeometry';
 
 import {
   byteTextOf,
@@ -13,8 +14,8 @@ import {
   valueAt,
 } from '../assembly/objects';
 import { croppedAppearances } from './appearances';
-import { cornersOfRect, movedPairs, type Movement, overlapOf, rounded } from './movement';
-import { itemsOf, listAt, type Literal, nameOf, numbersAt, numbersOf, putAll, rectAt } from './values';
+import { cornersOfRect, type Movement, overlapOf, rounded } from './movement';
+import { itemsOf, listAt, type Literal, nameOf, pointsOf, putAll, rectAt } from './values';
 
 const POINTS = ['QuadPoints', 'Vertices', 'L', 'CL'];
 const LISTS_OF_POINTS = ['InkList', 'Path'];
@@ -41,16 +42,34 @@ function withScaledFont(style: PDFObject | undefined, scale: number): PDFObject 
   return stringOfBytes(text.replace(FONT_SIZE, (size) => String(rounded(Number(size) * scale))));
 }
 
-function moveGeometry(annotation: PDFDict, { matrix }: Movement): void {
-  const [scale] = matrix;
+/** Changes each flat list of x and y that the annotation has. */
+function mapPoints(annotation: PDFDict, map: (point: Point) => Point): void {
+  const mapped = (list: PDFObject | undefined): number[] =>
+    pointsOf(list)
+      .map(map)
+      .flatMap(({ x, y }) => [rounded(x), rounded(y)]);
   for (const key of POINTS) {
-    const numbers = numbersAt(annotation, key);
-    if (numbers) putAll(annotation, { [key]: movedPairs(matrix, numbers) });
+    const list = valueAt(annotation, key);
+    if (list) putAll(annotation, { [key]: mapped(list) });
   }
   for (const key of LISTS_OF_POINTS) {
-    const lists = listAt(annotation, key).map((list) => movedPairs(matrix, numbersOf(list) ?? []));
-    if (lists.length > 0) putAll(annotation, { [key]: lists });
+    if (valueAt(annotation, key)) putAll(annotation, { [key]: listAt(annotation, key).map(mapped) });
   }
+}
+
+/** Without an appearance, readers draw from the points, and some files give a wrong rectangle for those. */
+function drawnExtent(annotation: PDFDict, rect: Rect): Rect {
+  if (dictAt(annotation, 'AP') || hasName(annotation, 'Subtype', 'FreeText')) return rect;
+  const points = [
+    ...POINTS.map((key) => valueAt(annotation, key)),
+    ...LISTS_OF_POINTS.flatMap((key) => listAt(annotation, key)),
+  ].flatMap(pointsOf);
+  return points.length > 0 ? boundsOf(points) : rect;
+}
+
+function moveGeometry(annotation: PDFDict, { matrix }: Movement): void {
+  const [scale] = matrix;
+  mapPoints(annotation, (point) => mapPoint(matrix, point));
   for (const key of LENGTHS) putAll(annotation, { [key]: scaled(valueAt(annotation, key), scale) });
 
   const hasPlainLine =
@@ -68,18 +87,15 @@ function hide(annotation: PDFObject | undefined): void {
 
 /** What lay outside the old page could now show in the margin. It is hidden, not removed, so a field keeps its value. */
 function keepWithinOldPage(annotation: PDFDict, rect: Rect, { sheet, content }: Movement): void {
-  const [shown, allowed] = [overlapOf(rect, sheet), overlapOf(rect, content)];
+  const extent = drawnExtent(annotation, rect);
+  const [shown, allowed] = [overlapOf(extent, sheet), overlapOf(extent, content)];
   if (!allowed) return [annotation, valueAt(annotation, 'Popup')].forEach(hide);
   if (!shown || Math.max(shown.width - allowed.width, shown.height - allowed.height) <= LEEWAY) return;
 
-  putAll(annotation, { Rect: cornersOfRect(allowed) });
+  putAll(annotation, { Rect: cornersOfRect(overlapOf(rect, content) ?? allowed) });
   const appearances = dictAt(annotation, 'AP');
   if (appearances) putAll(annotation, { AP: croppedAppearances(appearances, rect, allowed) });
-  const corners = cornersOfRect(allowed);
-  const quads = numbersAt(annotation, 'QuadPoints')?.map((value, index) =>
-    Math.min(Math.max(value, corners[index % 2]!), corners[2 + (index % 2)]!),
-  );
-  putAll(annotation, { QuadPoints: quads });
+  mapPoints(annotation, (point) => nearestPointIn(content, point));
 }
 
 /** Moves the links, form fields and comments that a file holds. A reader fits each appearance to its new rectangle. */

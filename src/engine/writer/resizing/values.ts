@@ -1,6 +1,6 @@
 import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFObject, PDFStream } from 'pdf-lib';
 
-import { boundsOf, type Rect } from '@/domain/pageGeometry';
+import { boundsOf, type Point, type Rect } from '@/domain/pageGeometry';
 
 import { put, valueAt } from '../assembly/objects';
 
@@ -25,7 +25,7 @@ export function nameOf(object: PDFObject | undefined): string {
   return object instanceof PDFName ? object.decodeText() : '';
 }
 
-export function numbersOf(array: PDFObject | undefined): number[] | undefined {
+function numbersOf(array: PDFObject | undefined): number[] | undefined {
   if (!(array instanceof PDFArray)) return undefined;
   const items = itemsOf(array);
   return items.every((item) => item instanceof PDFNumber) ? items.map((item) => item.asNumber()) : undefined;
@@ -35,13 +35,15 @@ export function numbersAt(dict: PDFDict | undefined, key: string): number[] | un
   return numbersOf(valueAt(dict, key));
 }
 
+/** From a flat list of x and y. */
+export function pointsOf(array: PDFObject | undefined): Point[] {
+  const numbers = numbersOf(array) ?? [];
+  return numbers.flatMap((y, index) => (index % 2 === 1 ? { x: numbers[index - 1]!, y } : []));
+}
+
 export function rectAt(dict: PDFDict, key: string): Rect | undefined {
-  const [x, y, farX, farY] = numbersAt(dict, key) ?? [];
-  if (x === undefined || y === undefined || farX === undefined || farY === undefined) return undefined;
-  return boundsOf([
-    { x, y },
-    { x: farX, y: farY },
-  ]);
+  const corners = pointsOf(valueAt(dict, key));
+  return corners.length === 2 ? boundsOf(corners) : undefined;
 }
 
 /** What pdf-lib makes an object of. A string is a name. */
