@@ -78,7 +78,15 @@ test('compression keeps the look of every kind of image, or leaves the image as 
     ],
   };
   const stays = {
-    'smaller without loss': [deflateSync(Buffer.alloc(rgb.length, rgb.subarray(0, SIDE * 24))), flate],
+    'smaller without loss': [
+      deflateSync(
+        Buffer.alloc(
+          rgb.length,
+          rgb.subarray(0, SIDE * 24).map((value) => value * 37),
+        ),
+      ),
+      flate,
+    ],
     CMYK: [await photoJpeg({ format: '-jpegcmyk' }), { ...dct, ColorSpace: 'DeviceCMYK' }],
     indexed: [
       deflateSync(grey),

@@ -8,7 +8,7 @@ import { quadrantPng } from '../support/imageFixtures';
 import { nodeEngine } from '../support/nodeEngine';
 import { makePdf } from '../support/pdfFixtures';
 import { pictureDifference, popplerPicture } from '../support/pdfJudges';
-import { pageTexts } from '../support/pdfReaders';
+import { holdsText, pageTexts } from '../support/pdfReaders';
 import { shownSizes, splitMargins } from '../support/resizing';
 import { quietTask, TestLibrary } from '../support/testLibrary';
 
@@ -106,6 +106,18 @@ test('an overwrite moves the annotations with the page, and can be undone and re
   await session.close();
   expect(shownSizes(await bytesOf())).toEqual([[71, 141]]);
   expect(storedPaths().map((path) => path.split('/')[0])).toEqual(['bases', 'documents']);
+});
+
+test('a text edit made before resizing still removes the old words', async () => {
+  const line = { origin: { x: 72, y: 510 }, angle: 0, length: 124.1, ascent: 28.8, descent: 7.2 };
+  const replaced = { ...line, text: 'Sheet 1', fontSize: 36, fontFamily: 'sans-serif', isRightToLeft: false };
+  const font = { family: 'sans-serif', isBold: false, isItalic: false };
+  const edit = { ...placed, id: 'edit', type: 'textEdit', replaced, text: 'Cover', font, length: 96 };
+  change(() => ({ annotations: [edit] }));
+  await resizeInPlace(session, HALF, quietTask());
+  const output = await bytesOf();
+  expect(pageTexts(output)[0]).toMatch(/Cover[^]*Line 0/);
+  expect([holdsText(original, 'Sheet 1'), holdsText(output, 'Sheet 1')]).toEqual([true, false]);
 });
 
 test('a filtered page moves its picture, and can go back to its own content after an overwrite', async () => {

@@ -8,7 +8,7 @@ import { estimateResize, type SizeEstimate } from '@/services/resizePdf';
 /** A slider that is moving, or a number half typed, starts no work. */
 const SETTLE_MS = 250;
 
-export type Estimate = SizeEstimate | { error: string } | 'working';
+type Estimate = SizeEstimate | { error: string } | 'working';
 
 /** The estimate for these options, never for earlier ones. While `isPaused`, none is worked out. */
 export function useEstimate(options: ResizeOptions | null, isPaused: boolean): Estimate {

@@ -1,9 +1,10 @@
-import { type PDFDocument } from 'pdf-lib';
+import type { PDFDocument } from 'pdf-lib';
 
 import { isStored, type PlanPage } from '@/domain/editPlan';
 
 import type { ResizeJobs } from '../../protocol';
 import { assemble, createPdf, serialize } from '../assembly';
+import { dropXfa } from '../assembly/forms';
 import { valueAt } from '../assembly/objects';
 import { flatten } from '../flattening';
 import { embedImage } from '../images/embedImage';
@@ -54,6 +55,8 @@ async function compressPicture(from: string, to: string, quality: number, io: Jo
 export const resizeJobs: Jobs<keyof ResizeJobs> = {
   async resize({ plan, paper, quality, outputPath, picturePaths }, io) {
     const { pdf, pages } = await assemble({ ...plan, pages: plan.pages.map(withoutPicture) }, io);
+    // An XFA copy of a form would keep the old layout.
+    if (paper) dropXfa(pdf);
     const matrices = paper ? fitPages(pdf, pages, paper, stage(io, 0.1, quality === null ? 0.9 : 0.2)) : {};
 
     const pictures: Record<string, string> = {};
@@ -74,6 +77,7 @@ export const resizeJobs: Jobs<keyof ResizeJobs> = {
   /** Writes the plan as Save would, in memory, and takes off what compressing a sample of its images saves. */
   async estimateResize({ plan, paper, quality }, io) {
     const { pdf, pages } = await assemble(plan, io);
+    if (paper) dropXfa(pdf);
     const savedBytes = quality === null ? 0 : await estimateSaving(photographsIn(pdf), quality);
     await flatten(pdf, pages, plan.annotations, io);
     const fittingBytes = paper ? FITTING_BYTES * pages.size : 0;

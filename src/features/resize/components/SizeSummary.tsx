@@ -23,14 +23,14 @@ export function SizeSummary({ options, advice, isSaving }: SizeSummaryProps): Re
   const estimate = useEstimate(options, isSaving);
 
   const describe = (): [headline: string, detail: string] => {
-    const now = `The file is now ${formatSize(item.sizeBytes)}.`;
+    const now = `Current size: ${formatSize(item.sizeBytes)}`;
     if (!options) return [advice, now];
     if (estimate === 'working') return ['Estimating the size…', now];
     if ('error' in estimate) return ['The size could not be estimated', estimate.error];
     const isInVain = options.quality !== null && estimate.savedBytes === 0;
     return [
       `Estimated size: ${formatSize(estimate.bytes)}`,
-      isInVain ? `${now} No image gets smaller at this quality.` : now,
+      isInVain ? `${now}. No image gets smaller at this quality.` : now,
     ];
   };
   const [headline, detail] = describe();

@@ -144,7 +144,7 @@ export function ResizeScreen({ navigation }: ScreenProps<'Resize'>): ReactElemen
               />
             </View>
             <Label variant="detail" color="secondaryText">
-              Both include your unsaved changes. Overwrite can be undone until you close the document.
+              Both include any unsaved changes. Overwrite can be undone until you close the document.
             </Label>
           </View>
         </ScrollView>
