@@ -237,12 +237,10 @@ const samples = corpusPdfs.filter(({ encryption, pages }) => encryption === 'non
       );
       expect(lettersOf(output)).toEqual(lettersOf(path));
       const number = Math.min(pages, 2);
-      const longSide = (400 * Math.max(...sizes[number - 1])) / Math.min(...sizes[number - 1]);
+      // A narrow strip needs more pixels, or rounding alone moves its ink.
+      const longSide = Math.max(...sizes[number - 1]) > 4 * Math.min(...sizes[number - 1]) ? 1800 : 600;
       const before = popplerPicture(path, number, longSide);
-      const { middle, inkedMarginPixels } = splitMargins(
-        popplerPicture(output, number, Math.max(longSide, 570)),
-        before,
-      );
+      const { middle, inkedMarginPixels } = splitMargins(popplerPicture(output, number, longSide), before);
       expect([pictureDifference(middle, before), inkedMarginPixels]).toEqual([null, 0]);
       const damage = damageOf(output);
       expect(damage).toBeLessThanOrEqual(damage && damageOf(path));

@@ -12,7 +12,7 @@ import { holdsText, pageTexts } from '../support/pdfReaders';
 import { shownSizes, splitMargins } from '../support/resizing';
 import { quietTask, TestLibrary } from '../support/testLibrary';
 
-jest.mock('@/services/engine', () => require('../support/nodeEngine').nodeEngine);
+jest.mock('@/services/engine', () => jest.requireActual('../support/nodeEngine').nodeEngine);
 
 /** Half of the page's 400 by 600, with 50 to spare above and below. */
 const HALF = { paper: { width: 200, height: 400 }, quality: null };

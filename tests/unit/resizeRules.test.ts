@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { mapRect, viewSize } from '@/domain/pageGeometry';
 import { PAPER_SIZES } from '@/domain/paper';
