@@ -278,6 +278,7 @@ test('an edit that could not be saved faithfully is refused at once, with the re
   expect(await outcome(plain, undefined, 'Rent 税')).toBe('None of the app’s fonts has the character “税”');
   expect(await outcome(plain, undefined, 'Rent 🙂')).toContain('“🙂”');
   expect(await outcome(text('7 Tr (Rent 900) Tj'))).toContain('cut out of a picture');
+  expect(await outcome(text('3 Tr (Rent 900) Tj'))).toContain('part of a scanned picture');
   expect(await outcome(plain, under(patch))).toContain('would hide the change');
   expect(
     await outcome(

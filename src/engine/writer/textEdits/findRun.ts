@@ -29,7 +29,7 @@ function distance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
-export function isHidden({ show }: Glyph): boolean {
+function isHidden({ show }: Glyph): boolean {
   return show.state.renderMode === INVISIBLE;
 }
 
@@ -105,6 +105,9 @@ export function findRun(all: readonly Glyph[], run: TextRun): FoundRun {
   // Without its glyphs to clip it, whatever is painted next would cover the page.
   if (glyphs.some(({ show }) => show.state.renderMode >= FIRST_CLIPPING_MODE))
     throw new Refusal(`“${run.text}” is cut out of a picture, so it cannot be removed`);
+  // An OCR layer alone: the words that people see are pixels, which would stay under the white box.
+  if (glyphs.every(isHidden))
+    throw new Refusal(`“${run.text}” is part of a scanned picture, so it cannot be removed`);
   const isDrawnTwice = copies.some((glyph) => !isHidden(glyph));
   return { first: isHidden(first) ? (doubles[0] ?? first) : first, glyphs, isDrawnTwice };
 }

@@ -3,7 +3,7 @@ import { toHexString } from 'pdf-lib';
 import type { TextFont } from '@/domain/annotations';
 
 import type { TextLook } from '../../protocol';
-import { type FoundRun, isHidden } from './findRun';
+import type { FoundRun } from './findRun';
 import { product } from './TextState';
 
 const BLACK = '#000000';
@@ -47,6 +47,5 @@ export const PLAIN_LOOK: TextLook = {
 };
 
 export function lookOf(run: FoundRun): TextLook {
-  // The font of an OCR layer says nothing of the scan under it.
-  return isHidden(run.first) ? PLAIN_LOOK : { font: fontOf(run), color: colorOf(run) };
+  return { font: fontOf(run), color: colorOf(run) };
 }
