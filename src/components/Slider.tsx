@@ -81,7 +81,7 @@ export function Slider({
         tapToSeek
         onValueChange={change}
         minimumTrackTintColor={theme.accent}
-        maximumTrackTintColor={theme.secondaryText}
+        maximumTrackTintColor={theme.border}
         thumbTintColor={theme.accent}
         style={styles.track}
       />

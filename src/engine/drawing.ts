@@ -97,5 +97,7 @@ export async function drawPage(
   } finally {
     // WebKit counts a canvas against its limit until it is collected, unless it is emptied.
     canvas.width = canvas.height = 0;
+    // No further tile follows, so the page's decoded images can go.
+    if (layer === 'content') page.cleanup();
   }
 }

@@ -15,7 +15,7 @@ import { newScratchPath } from '../library/paths';
 import { paintPicture, pictureExtensionOf } from './painting';
 
 /** What a full page of text comes to. */
-const BYTES_PER_PIXEL = { jpg: 0.12, png: 0.02 };
+const BYTES_PER_PIXEL = { jpg: 0.15, png: 0.02 };
 
 interface Drawing {
   request: RenderRequest;

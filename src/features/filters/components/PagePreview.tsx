@@ -44,7 +44,7 @@ export function PagePreview({ page, pageNumber, filter }: PagePreviewProps): Rea
             source={{ uri }}
             cachePolicy="none"
             contentFit="fill"
-            alt=""
+            accessibilityLabel=""
             style={StyleSheet.absoluteFill}
           />
         )}

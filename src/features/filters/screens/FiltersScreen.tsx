@@ -62,7 +62,7 @@ export function FiltersScreen({ navigation, route }: ScreenProps<'Filters'>): Re
     <Screen>
       <Header title="Filters" onBack={() => navigation.goBack()} />
       <View style={[styles.body, { flexDirection: isStacked ? 'column-reverse' : rowDirection }]}>
-        <View style={[styles.card, isStacked ? styles.below : styles.beside]}>
+        <View style={[styles.card, isStacked ? styles.below : styles.beside, isNarrow && styles.tall]}>
           <ScrollView contentContainerStyle={styles.controls}>
             <Choice
               label="Filter"
@@ -107,6 +107,7 @@ const useStyles = themedStyles((theme) => ({
   beside: { width: 320 },
   // Its height is fixed, so that the chips stay under the finger when the slider appears.
   below: { height: 440, maxHeight: '60%' },
+  tall: { height: 500, maxHeight: '70%' },
   controls: { padding: 16, gap: 16 },
   apply: { minHeight: 48, margin: 16, marginTop: 8 },
 }));
