@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+
 import { PNG } from 'pngjs';
 
 import { expect, test } from '../support/app';
@@ -5,14 +7,17 @@ import { exported, leave, save } from '../support/editing';
 import {
   applyChosenFilter,
   chooseFilter,
+  colourAt,
   expectSwatches,
   PAGE_TEXT,
   swatchError,
   SWATCHES,
   swatchPdf,
 } from '../support/filters';
+import { corpusPdfs } from '../support/pdfCorpus';
 import { makePdf, pdfFile } from '../support/pdfFixtures';
-import { damageOf, holdsText, pageTexts, runOn } from '../support/pdfReaders';
+import { pictureDifference, popplerPicture } from '../support/pdfJudges';
+import { damageOf, holdsText, pageTexts, runOn, structureOf } from '../support/pdfReaders';
 import { Viewer } from '../support/pdfViewer';
 import { storedFiles } from '../support/transfers';
 
@@ -30,7 +35,7 @@ const imagesIn = (pdf) =>
     .split('\n')
     .slice(2)
     .map((line) => [3, 4, 7, 12].map((column) => Number(line.trim().split(/ +/)[column])));
-const boxesOf = (pdf) => outputOf(pdf, 'pdfinfo', '-box', '-l', '9').match(/^Page .*/gm);
+const boxesOf = (pdf) => outputOf(pdf, 'pdfinfo', '-box', '-l', '99').match(/^Page .*/gm);
 
 async function expectOnScreen(view, swatches, rotation = 0) {
   await expect
@@ -146,4 +151,84 @@ test('Cancel leaves no picture and no change', async ({ app, page }) => {
   expect(await storedFiles(page, 'scratch')).toEqual([]);
   await page.getByRole('radio', { name: 'Original' }).tap();
   await expect(page.getByText(/No page has a filter to take off/)).toBeVisible();
+});
+
+test('an edit and a highlight stay over the picture, and the replaced text is not in its pixels', async ({
+  app,
+}) => {
+  const viewer = await Viewer.open(app, pdfFile('swatches.pdf', await swatchPdf([{ origin: [40, 30] }])));
+  await app.button('Fit page').tap();
+  const spot = async (across, down) => {
+    const { x, y, width, height } = await viewer.restingBox(1);
+    return { x: x + across * width, y: y + down * height };
+  };
+  await app.button('Edit Text').tap();
+  await app.finger.down(await spot(0.2, 0.16));
+  await app.finger.up();
+  await app.dialog.getByRole('textbox', { name: 'Replacement text' }).fill('Paid');
+  await app.button('Apply', app.dialog).tap();
+  await expect(app.dialog).toBeHidden();
+  await app.button('Highlight').tap();
+  await app.finger.swipe(await spot(0.4, 0.75), await spot(0.6, 0.95));
+  await chooseFilter(app, 'Black & White');
+  await applyChosenFilter(app);
+  await save(app);
+  await leave(app);
+
+  const pdf = await exported(app, 'swatches.pdf');
+  expect([pageTexts(pdf)[0].trim(), holdsText(pdf, PAGE_TEXT)]).toEqual(['Paid', false]);
+  const highlight = colourAt(popplerPicture(pdf, 1, 300), [0.5, 0.85]);
+  expect(Math.max(...highlight) - Math.min(...highlight)).toBeGreaterThan(30);
+  const objects = Object.entries(structureOf(pdf, 'qpdf').qpdf[1]);
+  const [id] = objects.find(([, { stream }]) => stream?.dict['/BitsPerComponent'] === 1)[0].match(/\d+/);
+  const bits = runOn(pdf, 'qpdf', (path) => [`--show-object=${id}`, '--filtered-stream-data', path]).output;
+  // The last byte of each row of 833 pixels is mostly padding.
+  const blackBytesIn = (from, to) =>
+    bits.filter(
+      (byte, at) => byte !== 255 && at % 105 < 104 && at >= from * bits.length && at < to * bits.length,
+    ).length;
+  expect(blackBytesIn(0, 0.3)).toBe(0);
+  expect(blackBytesIn(0.4, 0.6)).toBeGreaterThan(5000);
+});
+
+test('the first page of each corpus PDF looks the same when enhanced, and has no content text', async ({
+  app,
+}) => {
+  // The corrupt image in that one has no right picture.
+  const files = corpusPdfs.filter(
+    ({ file, encryption }) => encryption === 'none' && file !== 'pdf20-utf8-outline.pdf',
+  );
+  test.skip(files.length === 0, 'PDF_CORPUS_DIR names no corpus');
+  test.slow();
+  const pages = files.flatMap(({ path }) => [path, '1']);
+  const original = execFileSync(
+    'qpdf',
+    ['--no-warn', '--warning-exit-0', '--empty', '--pages', ...pages, '--', '-'],
+    { maxBuffer: 2 ** 28 },
+  );
+  await Viewer.open(app, pdfFile('corpus.pdf', original));
+  await chooseFilter(app, 'Enhance', 'All pages');
+  await applyChosenFilter(app, 300_000);
+  await save(app);
+  await leave(app);
+
+  const pdf = await exported(app, 'corpus.pdf');
+  const faults = files.flatMap(({ file }, index) => {
+    // That page is 39 pixels high at 200 dpi, too few for the grid that pictures are compared on.
+    if (file === 'ligatures-offset-cropbox.pdf') return [];
+    const [drawn, wanted] = [pdf, original].map((each) => popplerPicture(each, index + 1, 1000));
+    // Poppler rounds white down when it scales a picture.
+    drawn.data = drawn.data.map((level) => (level > 252 ? 255 : level));
+    wanted.data = Uint8ClampedArray.from(wanted.data, (level) => (level - 127.5) * 1.2 + 127.5);
+    const difference = pictureDifference(drawn, wanted);
+    return difference ? `${file}: ${difference}` : [];
+  });
+  expect(faults).toEqual([]);
+  expect(boxesOf(pdf)).toEqual(boxesOf(original));
+  expect(damageOf(pdf)).toBeLessThanOrEqual(damageOf(original));
+  // What is left is the text of annotations and form fields.
+  const texts = pageTexts(pdf);
+  expect(files.filter(({ kind }, index) => !/form|annotation/i.test(kind) && texts[index].trim())).toEqual(
+    [],
+  );
 });
