@@ -13,7 +13,7 @@ const JPEG_QUALITY = 0.92;
 /** A filter works on this, and a high threshold would turn JPEG's noise into specks. */
 const CONTENT_JPEG_QUALITY = 0.98;
 /** iOS draws nothing on a larger canvas. */
-const MAX_CANVAS_PIXELS = 4096 * 4096;
+export const MAX_CANVAS_PIXELS = 4096 * 4096;
 const NO_MEMORY = 'Not enough memory to draw the page';
 
 export function geometryOf(page: PDFPageProxy): PageGeometry {

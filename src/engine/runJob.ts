@@ -4,6 +4,7 @@ import { Cancelled, Refusal } from '@/domain/errors';
 import { stopIfCancelled } from '@/domain/task';
 
 import { embeddedBytes } from './embedded';
+import { encodeJpeg } from './encodeJpeg';
 import { host, readRange } from './host';
 import { CHUNK_BYTES, type JobRequest } from './protocol';
 import type { FromWorker, Question, ToWorker } from './writer/messages';
@@ -50,6 +51,8 @@ async function answer(question: Question, jobId: number, signal: AbortSignal): P
       return readWhole(question.path, signal);
     case 'embedded':
       return embeddedBytes(question.name);
+    case 'encodeJpeg':
+      return encodeJpeg(question.pixels, question.quality).catch(() => new Uint8Array());
     case 'write':
       await writeOut(jobId, question.path, question.bytes, signal);
       return new Uint8Array();

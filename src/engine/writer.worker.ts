@@ -26,6 +26,7 @@ const io: JobIo = {
   write: async (path, bytes) =>
     void (await ask({ type: 'write', path, bytes }, [bytes.buffer as ArrayBuffer])),
   embedded: (name) => ask({ type: 'embedded', name }),
+  encodeJpeg: (pixels, quality) => ask({ type: 'encodeJpeg', pixels, quality }, [pixels.bytes.buffer]),
   report: (fractionDone) => send({ type: 'report', fractionDone }),
 };
 

@@ -12,6 +12,9 @@ const embedded = async (name) =>
     readFileSync(`node_modules/pdfjs-dist/${name.endsWith('.bcmap') ? 'cmaps' : 'standard_fonts'}/${name}`),
   );
 
+/** Node has no canvas, so no image is compressed here. */
+const encodeJpeg = async () => new Uint8Array();
+
 /** Runs a writer job in this process on `inputs`, which maps paths to bytes. `written` has the same form. */
 export async function performJob(name, input, inputs) {
   const written = {};
@@ -21,6 +24,7 @@ export async function performJob(name, input, inputs) {
       read: async (path) => new Uint8Array(inputs[path]),
       write: async (path, bytes) => void (written[path] = Buffer.from(bytes)),
       embedded,
+      encodeJpeg,
       report() {},
     },
   );
@@ -56,6 +60,7 @@ export const nodeEngine = {
         await writeFile(nodeEngine.files, path, bytes);
       },
       embedded,
+      encodeJpeg,
       report: task.report,
     }),
 };

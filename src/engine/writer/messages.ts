@@ -1,4 +1,5 @@
 import type { JobRequest } from '../protocol';
+import type { Pixels } from './io';
 
 // Between the engine page and the writer's worker. Unlike the protocol's messages, these can carry bytes.
 
@@ -8,7 +9,8 @@ export type ToWorker =
 export type Question =
   | { type: 'read'; path: string }
   | { type: 'write'; path: string; bytes: Uint8Array }
-  | { type: 'embedded'; name: string };
+  | { type: 'embedded'; name: string }
+  | { type: 'encodeJpeg'; pixels: Pixels; quality: number };
 
 export type FromWorker =
   | (Question & { id: number })

@@ -1,7 +1,8 @@
 import { PDFRawStream } from 'pdf-lib';
 
+import { readJpeg } from '../images/jpeg';
 import type { PdfImage } from '../images/pdfImage';
-import { encodeJpeg } from './encodeJpeg';
+import type { JobIo } from '../io';
 import type { Photograph } from './photographs';
 import { pixelsOf } from './pixels';
 import { sampleOf } from './sampling';
@@ -11,10 +12,15 @@ import { numbersAt, putAll } from './values';
 const WORTHWHILE = 0.95;
 
 /** Null when the image would not get smaller, or cannot be decoded. It then stays as it is. */
-export async function smallerJpeg(photograph: Photograph, quality: number): Promise<PdfImage | null> {
+export async function smallerJpeg(
+  photograph: Photograph,
+  quality: number,
+  io: JobIo,
+): Promise<PdfImage | null> {
   try {
-    const source = pixelsOf(photograph);
-    const jpeg = source && (await encodeJpeg(source, quality));
+    const pixels = pixelsOf(photograph);
+    const encoded = pixels && (await io.encodeJpeg(pixels, quality));
+    const jpeg = encoded?.length ? readJpeg(encoded) : null;
     return jpeg && jpeg.data.length < photograph.bytes * WORTHWHILE ? jpeg : null;
   } catch {
     return null;
@@ -22,8 +28,8 @@ export async function smallerJpeg(photograph: Photograph, quality: number): Prom
 }
 
 /** The samples keep their meaning, so the image keeps its colour space, Decode array and masks. */
-export async function compress(photograph: Photograph, quality: number): Promise<void> {
-  const jpeg = await smallerJpeg(photograph, quality);
+export async function compress(photograph: Photograph, quality: number, io: JobIo): Promise<void> {
+  const jpeg = await smallerJpeg(photograph, quality, io);
   if (!jpeg) return;
   const dict = photograph.stream.dict.clone();
   putAll(dict, { Filter: 'DCTDecode', DecodeParms: undefined, DL: undefined });
@@ -36,10 +42,14 @@ export async function compress(photograph: Photograph, quality: number): Promise
 }
 
 /** About how many bytes compressing them all would save. */
-export async function estimateSaving(photographs: readonly Photograph[], quality: number): Promise<number> {
+export async function estimateSaving(
+  photographs: readonly Photograph[],
+  quality: number,
+  io: JobIo,
+): Promise<number> {
   let saved = 0;
   for (const [photograph, bytes] of sampleOf(photographs)) {
-    const jpeg = await smallerJpeg(photograph, quality);
+    const jpeg = await smallerJpeg(photograph, quality, io);
     if (jpeg) saved += bytes * (1 - jpeg.data.length / photograph.bytes);
   }
   return Math.round(saved);

@@ -31,12 +31,12 @@ function withoutPicture(page: PlanPage): PlanPage {
   return isStored(page.source) ? { ...page, source: { ...page.source, picture: undefined } } : page;
 }
 
-async function compressImages(pdf: PDFDocument, quality: number, report: Report): Promise<void> {
+async function compressImages(pdf: PDFDocument, quality: number, io: JobIo, report: Report): Promise<void> {
   const waiting = photographsIn(pdf);
   const count = waiting.length;
   // Taking each off the list lets go of its old data.
   for (let photograph = waiting.pop(); photograph; photograph = waiting.pop()) {
-    await compress(photograph, quality);
+    await compress(photograph, quality, io);
     report(1 - waiting.length / count);
   }
 }
@@ -47,7 +47,7 @@ async function compressPicture(from: string, to: string, quality: number, io: Jo
   const photograph = asPhotograph(holder.context, await embedImage(holder, await io.read(from)));
   // A JPEG file has no room for a mask.
   const isOpaque = photograph && !valueAt(photograph.stream.dict, 'SMask');
-  const jpeg = isOpaque && (await smallerJpeg(photograph, quality));
+  const jpeg = isOpaque && (await smallerJpeg(photograph, quality, io));
   if (jpeg) await io.write(to, jpeg.data);
   return Boolean(jpeg);
 }
@@ -63,7 +63,7 @@ export const resizeJobs: Jobs<keyof ResizeJobs> = {
     if (quality !== null) {
       const paths = Object.entries(picturePaths);
       const split = 0.9 - (0.35 * paths.length) / pages.size;
-      await compressImages(pdf, quality, stage(io, 0.2, split));
+      await compressImages(pdf, quality, io, stage(io, 0.2, split));
       const report = stage(io, split, 0.9);
       for (const [index, [from, to]] of paths.entries()) {
         if (await compressPicture(from, to, quality, io)) pictures[from] = to;
@@ -78,7 +78,7 @@ export const resizeJobs: Jobs<keyof ResizeJobs> = {
   async estimateResize({ plan, paper, quality }, io) {
     const { pdf, pages } = await assemble(plan, io);
     if (paper) dropXfa(pdf);
-    const savedBytes = quality === null ? 0 : await estimateSaving(photographsIn(pdf), quality);
+    const savedBytes = quality === null ? 0 : await estimateSaving(photographsIn(pdf), quality, io);
     await flatten(pdf, pages, plan.annotations, io);
     const fittingBytes = paper ? FITTING_BYTES * pages.size : 0;
     return { bytes: (await serialize(pdf)).length + fittingBytes - savedBytes, savedBytes };

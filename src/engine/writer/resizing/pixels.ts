@@ -3,6 +3,7 @@ import { decodePDFRawStream, PDFRawStream } from 'pdf-lib';
 import { numberAt } from '../assembly/objects';
 import { readJpeg } from '../images/jpeg';
 import { unfilter } from '../images/pngPixels';
+import type { Pixels } from '../io';
 import type { Photograph } from './photographs';
 import { listAt } from './values';
 
@@ -19,16 +20,14 @@ function unpacked({ stream, isJpeg }: Photograph): Uint8Array {
 }
 
 /** Without its EXIF orientation and ICC profile, which a browser would apply and a PDF reader ignores. */
-function bareJpegOf(photograph: Photograph): Blob | null {
+function bareJpegOf(photograph: Photograph): Pixels | null {
   const { width, height, channels, decodeParameters, data } = readJpeg(unpacked(photograph));
   const isAsStated =
     width === photograph.width && height === photograph.height && channels === photograph.channels;
-  return isAsStated && !decodeParameters
-    ? new Blob([data as Uint8Array<ArrayBuffer>], { type: 'image/jpeg' })
-    : null;
+  return isAsStated && !decodeParameters ? { bytes: data.slice() } : null;
 }
 
-function samplesOf(photograph: Photograph): ImageData | null {
+function samplesOf(photograph: Photograph): Pixels | null {
   const { width, height, channels, coding } = photograph;
   const predictor = numberAt(coding, 'Predictor') ?? PREDICTOR.none;
   const rowsAreOfPixels =
@@ -42,7 +41,7 @@ function samplesOf(photograph: Photograph): ImageData | null {
   const rowBytes = filterBytes + width * channels;
   if (data.length < rowBytes * height) return null;
 
-  const rgba = new Uint8ClampedArray(width * height * 4).fill(255);
+  const rgba = new Uint8Array(width * height * 4).fill(255);
   const step = channels === 3 ? 1 : 0;
   let previous = new Uint8Array(rowBytes);
   for (let y = 0, to = 0; y < height; y++) {
@@ -59,10 +58,10 @@ function samplesOf(photograph: Photograph): ImageData | null {
     }
     previous = row;
   }
-  return new ImageData(rgba, width, height);
+  return { bytes: rgba, size: { width, height } };
 }
 
 /** The image's samples, for a canvas. Null, or an error, when they are not as its dictionary says. */
-export function pixelsOf(photograph: Photograph): ImageBitmapSource | null {
+export function pixelsOf(photograph: Photograph): Pixels | null {
   return photograph.isJpeg ? bareJpegOf(photograph) : samplesOf(photograph);
 }
