@@ -5,29 +5,11 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 
 
 import { build } from 'esbuild';
 
+import { pdfjsPatches } from './pdfjs-patches.mjs';
+
 const PDFJS = 'node_modules/pdfjs-dist';
 // The script interpreter (quickjs) is left out: a PDF's scripts never run.
 const DATA = { cmaps: /\.bcmap$/, standard_fonts: /\.(pfb|ttf)$/, wasm: /^(jbig2|openjpeg)\.wasm$/ };
-
-// To find any page, PDF.js reads every page of a flat page tree, and those may be spread over the whole file.
-// Where a long list has one entry for each page that it counts, go straight to the entry.
-const PAGE_LIST_WALK = 'for (let last = kids.length - 1; last >= 0; last--) {\n        const lastKid';
-const PAGE_LIST_SHORTCUT = `if (count === kids.length && count > 64) {
-  const kid = kids[pageIndex - currentPageIndex];
-  const entry = kid instanceof Ref ? await xref.fetchAsync(kid) : null;
-  if (entry instanceof Dict && !entry.has("Kids")) return [entry, kid];
-}`;
-
-const pageListShortcut = {
-  name: 'page-list-shortcut',
-  setup(bundler) {
-    bundler.onLoad({ filter: /pdf\.worker\.mjs$/ }, ({ path }) => {
-      const parts = readFileSync(path, 'utf8').split(PAGE_LIST_WALK);
-      if (parts.length !== 2) throw new Error('PDF.js has changed getPageDict: revise PAGE_LIST_SHORTCUT.');
-      return { contents: parts.join(PAGE_LIST_SHORTCUT + PAGE_LIST_WALK) };
-    });
-  },
-};
 
 async function bundle(entry) {
   const { outputFiles } = await build({
@@ -38,7 +20,7 @@ async function bundle(entry) {
     format: 'iife',
     target: ['safari16.4', 'chrome110'],
     define: { 'import.meta.url': '"about:blank"' },
-    plugins: [pageListShortcut],
+    plugins: [pdfjsPatches],
   });
   // esbuild escapes "</script". A comment opener would also change how HTML reads the element.
   return outputFiles[0].text.replaceAll('<!--', '\\x3C!--');

@@ -1,7 +1,7 @@
 import { searchKey } from './nameKeys';
 
-/** Stands for a hyphen at the end of a line, which may or may not belong to its word. */
-export const LINE_END_HYPHEN = '\u00ad';
+/** Stands for a soft hyphen or one at the end of a line, which may or may not belong to its word. */
+export const OPTIONAL_HYPHEN = '\u00ad';
 
 /** Scripts whose lines break anywhere, so that white space beside them means nothing. */
 const UNSPACED = '\\u0e00-\\u0e7f\\u2e80-\\u2fdf\\u3001-\\u9fff\\uf900-\\ufaff\\uff01-\\uff9f';
@@ -21,8 +21,7 @@ const PIECES = new RegExp(
 );
 
 /** Invisible marks, accents that are drawn by themselves as TeX does, and the Arabic stretching stroke. */
-const SILENT =
-  /[\x00-\x1f\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufe00-\ufe0f¨¯´¸\u02c6\u02c7\u02d8-\u02dd\u0640]/g;
+const SILENT = /[\x00-\x1f\u200b-\u200f\u202a-\u202e\u2060\ufe00-\ufe0f¨¯´¸\u02c6\u02c7\u02d8-\u02dd\u0640]/g;
 /** The marks over and under an alef, which people leave out as they do vowels. */
 const ALEF_MARKS = /[\u0653-\u0655\u0670]/g;
 const LOOKALIKES: readonly (readonly [RegExp, string])[] = [
@@ -71,7 +70,7 @@ export function foldText(text: string): FoldedText {
     space: unknown,
     start: number,
   ): string => {
-    const key = hyphen ? LINE_END_HYPHEN : idleSpace ? '' : space ? ' ' : keyOf(piece);
+    const key = hyphen ? OPTIONAL_HYPHEN : idleSpace ? '' : space ? ' ' : keyOf(piece);
     if (key.length !== piece.length) {
       const foldedStart = start + growth;
       shifts.push({ foldedStart, foldedEnd: foldedStart + key.length, start, end: start + piece.length });

@@ -1,6 +1,6 @@
 import { joinRuns } from './readingOrder';
 import { stretchOf } from './runStretches';
-import { type FoldedText, foldText, LINE_END_HYPHEN, sourceOf } from './textFolding';
+import { type FoldedText, foldText, OPTIONAL_HYPHEN, sourceOf } from './textFolding';
 import type { TextLine, TextRun } from './textRuns';
 
 /** In characters. The match must show on the first line of the narrowest panel. */
@@ -16,24 +16,20 @@ export function searchableTextOf(runs: readonly TextRun[]): FoldedText {
   return foldText(joinRuns(runs).text);
 }
 
-/** A hyphen with its space, a lam with a letter that it forms a ligature with, or one character. */
-const QUERY_PIECES = /- ?|\u0644[\u0627\u062c\u062d\u062e\u0645]|[^]/gu;
-/** In a shorter query, a lam and an alef in either order would find every Arabic article. */
-const LEAST_LENGTH_FOR_SWAPS = 4;
+/** A hyphen with its space, or one character. */
+const QUERY_PIECES = /- ?|[^]/gu;
 
-function patternFor(piece: string, queryLength: number): string {
-  if (piece.startsWith('-')) return `(?:${piece}|${LINE_END_HYPHEN})`;
-  // PDF.js spells a ligature out before it turns right-to-left text round, which swaps the letters.
-  if (piece.startsWith('\u0644') && piece.length === 2 && queryLength >= LEAST_LENGTH_FOR_SWAPS)
-    return `(?:${piece}|${[...piece].reverse().join('')})`;
+function patternFor(piece: string): string {
+  if (piece.startsWith('-')) return `(?:${piece}|${OPTIONAL_HYPHEN})`;
   return piece === ' ' ? ' +' : piece.replace(/[.*+?^${}()|[\]\\]/, '\\$&');
 }
 
 /** What finds the typed text in folded text. Null when there is nothing to look for. */
 export function patternOf(typed: string): RegExp | null {
-  const query = foldText(typed.replace(/\s+/g, ' ')).folded.replace(/ +/g, ' ').trim();
-  const pieces = query.match(QUERY_PIECES)?.map((piece) => patternFor(piece, query.length));
-  return pieces ? new RegExp(pieces.join(`${LINE_END_HYPHEN}?`), 'gi') : null;
+  const line = typed.replaceAll(OPTIONAL_HYPHEN, '').replace(/\s+/g, ' ');
+  const query = foldText(line).folded.replace(/ +/g, ' ').trim();
+  const pieces = query.match(QUERY_PIECES)?.map(patternFor);
+  return pieces ? new RegExp(pieces.join(`${OPTIONAL_HYPHEN}?`), 'gi') : null;
 }
 
 export function countMatches({ folded }: FoldedText, pattern: RegExp): number {
@@ -50,6 +46,7 @@ export function matchesIn(text: FoldedText, pattern: RegExp): Match[] {
 function onOneLine(text: string): string {
   // Cutting may have left half of a surrogate pair.
   return text
+    .replaceAll(OPTIONAL_HYPHEN, '-')
     .replace(/(\S-) *\n/g, '$1')
     .replace(/\s+/g, ' ')
     .replace(/[\x00-\x1f\ud800-\udfff]/gu, '');

@@ -4,10 +4,12 @@ import { expect, test } from '@playwright/test';
 import { degrees, PDFDocument, StandardFonts } from 'pdf-lib';
 
 import { Refusal } from '@/domain/errors';
+import { countMatches, patternOf, searchableTextOf } from '@/domain/textSearch';
 
 import { startEngine } from '../support/enginePage';
 import { corpusPdfs } from '../support/pdfCorpus';
 import { makePdf } from '../support/pdfFixtures';
+import { pdfOfGlyphs } from '../support/textFixtures';
 import { bluePdf } from '../support/transfers';
 
 test('extractText gives each run its words, place, direction and size', async ({ page }) => {
@@ -45,6 +47,28 @@ test('extractText gives each run its words, place, direction and size', async ({
   ]);
   // The file gives no heights for a standard font, so the usual ones stand in.
   expect([runs[0].ascent, runs[0].descent]).toEqual([16, 4]);
+});
+
+test('extractText keeps the letters of right-to-left ligatures in order, and soft hyphens', async ({
+  page,
+}) => {
+  const fromTheLeft = (...glyphs) => glyphs.reverse();
+  const lines = [
+    // A font may name a ligature by its letters, or by a presentation form.
+    fromTheLeft('س', 'لا', 'م'),
+    fromTheLeft('س', '\ufefc', 'م'),
+    fromTheLeft('س', 'ا', 'ل', 'م'),
+    fromTheLeft('ا', '\ufccb', 'ط'),
+    fromTheLeft('ا', 'لمح', 'ل'),
+    fromTheLeft('\ufb2a', 'ל', 'ו', 'ם'),
+    [...'o', 'ffi', ...'ce', '\u00ad'],
+    [...'rs'],
+  ];
+  const engine = await startEngine(page, { words: pdfOfGlyphs(lines) });
+  const text = searchableTextOf(await engine.call('extractText', { path: 'words', pageIndex: 0 }));
+  const counts = { سلام: 2, سالم: 1, الخط: 1, المحل: 1, '\u05e9\u05c1לום': 1, officers: 1 };
+  for (const [query, count] of Object.entries(counts))
+    expect.soft(countMatches(text, patternOf(query)), query).toBe(count);
 });
 
 test('extractText finds nothing on a page without text', async ({ page }) => {

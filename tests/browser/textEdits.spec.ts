@@ -306,11 +306,15 @@ test('an edit that could not be saved faithfully is refused at once, with the re
       under(() => highlight),
     ),
   ).toBe('accepted');
-  // PDF.js gives a soft hyphen no width, so the run that it reports ends before the last digits do.
-  const softHyphens = withFont(({ stream }) =>
-    standardFont('Helvetica', { ToUnicode: stream(cmap('1 beginbfchar <2D> <00AD> endbfchar')) }),
-  );
-  expect(await outcome(text('(Rent--- 900) Tj', 'G'), softHyphens)).toMatch(
+  const hyphensAs = (code) =>
+    withFont(({ stream }) =>
+      standardFont('Helvetica', { ToUnicode: stream(cmap(`1 beginbfchar <2D> <${code}> endbfchar`)) }),
+    );
+  const hyphenated = await pdfOfContent([text('(Rent--- 900) Tj', 'G')], hyphensAs('00AD'));
+  const edit = await editor.edit(hyphenated, 'Rent\u00ad\u00ad\u00ad 900', 'Free');
+  expect(pageTexts(await editor.save(hyphenated, [edit]))[0].trim()).toBe('Free');
+  // PDF.js gives an invisible character no width, so the run that it reports ends before the last digits do.
+  expect(await outcome(text('(Rent--- 900) Tj', 'G'), hyphensAs('200B'))).toMatch(
     /cannot be (fully removed|separated)/,
   );
 });

@@ -31,6 +31,8 @@ test.each([
   ['a typed ligature', 'office', 'oﬃce', ['office']],
   ['a line break', 'the total\namount due', 'total amount', ['total\namount']],
   ['a hyphenated word', 'an in-\nvoice here', 'invoice', ['in-\nvoice']],
+  ['a hyphen that the font calls soft', '9\u00ad5', '9-5', ['9\u00ad5']],
+  ['a pasted soft hyphen', 'invoice', 'in\u00advoice', ['invoice']],
   ['a soft hyphen', 'in\u00advoice in\u00ad\nvoice', 'invoice', ['in\u00advoice', 'in\u00ad\nvoice']],
   ['a compound at a line end', 'well-\nknown well-known', 'well-known', ['well-\nknown', 'well-known']],
   ['a hanging hyphen', 'pre-\nand post-war', 'pre- and', ['pre-\nand']],
@@ -46,7 +48,6 @@ test.each([
   ['narrow and decomposed kana', 'ｶﾞｽ カ\u3099ス カス', 'ガス', ['ｶﾞｽ', 'カ\u3099ス']],
   ['decomposed Hangul', '한글'.normalize('NFD'), '한', ['한'.normalize('NFD')]],
   ['Arabic forms and vowels', 'ﻓﺎﺗﻮﺭﺓ فَاتُورَة فاتـورة', 'فاتورة', ['ﻓﺎﺗﻮﺭﺓ', 'فَاتُورَة', 'فاتـورة']],
-  ['Arabic ligatures that were turned round', 'اخلطوط الخطوط', 'الخطوط', ['اخلطوط', 'الخطوط']],
   ['an alef without its hamza', 'أحمد', 'احمد', ['أحمد']],
   ['characters beyond 16 bits', '😀 𝐀b 😀', 'ab 😀', ['𝐀b 😀']],
 ])('search finds %s', (_, page, query, expected) => {
@@ -60,6 +61,7 @@ test.each([
   ['a1b', 'a.b'],
   ['각', '가'],
   ['الخط', 'لا'],
+  ['سالم', 'سلام'],
 ])('%j does not match %j', (page, query) => {
   expect(found(page, query)).toEqual([]);
 });
