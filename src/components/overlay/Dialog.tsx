@@ -5,7 +5,15 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from '../Button';
 import { Label } from '../Label';
 import { RADIUS, SHADOW, themedStyles } from '../theme';
+import { useLayout } from '../useLayout';
 import { showOverlay } from './overlays';
+
+const USUAL_WIDTH = 400;
+/** For large text. */
+const GREATEST_WIDTH = 640;
+/** A button's share of the card, at normal text size, below which the buttons are stacked. */
+const LEAST_BUTTON_SHARE = 104;
+const MARGIN = 16;
 
 interface DialogProps {
   title: string;
@@ -19,10 +27,18 @@ interface DialogProps {
 /** The card of a dialog, for `showOverlay`. A tap beside it does nothing, so typed text is never lost to one. */
 export function Dialog({ title, buttons, holdsList, children }: DialogProps): ReactElement {
   const styles = useStyles();
+  const { width: windowWidth, textScale } = useLayout();
+  const maxWidth = Math.min(USUAL_WIDTH * textScale, GREATEST_WIDTH, windowWidth - 2 * MARGIN);
+  const isStacked = maxWidth < buttons.length * LEAST_BUTTON_SHARE * textScale;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
       <SafeAreaView style={styles.centre}>
-        <View role="dialog" aria-modal aria-label={title} style={[styles.card, holdsList && styles.tall]}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.card, { maxWidth }, holdsList && styles.tall]}
+        >
           <Label role="heading" variant="title" numberOfLines={3} style={styles.inset}>
             {title}
           </Label>
@@ -36,9 +52,14 @@ export function Dialog({ title, buttons, holdsList, children }: DialogProps): Re
               {children}
             </ScrollView>
           )}
-          <View style={[styles.buttons, styles.inset]}>
+          <View style={[styles.buttons, styles.inset, !isStacked && styles.row]}>
             {buttons.map((button) => (
-              <Button key={button.label} variant="secondary" {...button} style={styles.button} />
+              <Button
+                key={button.label}
+                variant="secondary"
+                {...button}
+                style={[styles.button, !isStacked && styles.fill]}
+              />
             ))}
           </View>
         </View>
@@ -73,12 +94,15 @@ export function ask<Answer extends string>({
   ));
 }
 
+export async function askToDiscard(title: string, message: string): Promise<boolean> {
+  return (await ask({ title, message, answers: [{ label: 'Discard', variant: 'danger' }] })) !== undefined;
+}
+
 const useStyles = themedStyles((theme) => ({
   scrim: { flex: 1, backgroundColor: theme.scrim },
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 16 },
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: MARGIN },
   card: {
     width: '100%',
-    maxWidth: 400,
     flexShrink: 1,
     paddingVertical: 24,
     gap: 12,
@@ -90,6 +114,7 @@ const useStyles = themedStyles((theme) => ({
   inset: { paddingHorizontal: 24 },
   content: { gap: 16, paddingVertical: 4 },
   fill: { flex: 1 },
-  buttons: { flexDirection: 'row', gap: 12, marginTop: 4 },
-  button: { flex: 1, minHeight: 48 },
+  buttons: { gap: 12, marginTop: 4 },
+  row: { flexDirection: 'row' },
+  button: { minHeight: 48 },
 }));

@@ -1,11 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
-
 import { ask } from '@/components/overlay/Dialog';
 import { withProgress } from '@/components/overlay/progress';
 import { hideToast, showError, showToast } from '@/components/overlay/Toast';
-import { askBeforeClosing } from '@/platform/closing';
-import { getEditSession, hasUnsavedChanges, useEditState } from '@/services/editing';
+import { getEditSession } from '@/services/editing';
 
 /** Resolves with whether the document was saved. If it was not, the reason shows and the work stays on screen. */
 export async function saveDocument(): Promise<boolean> {
@@ -21,7 +17,7 @@ export async function saveDocument(): Promise<boolean> {
   }
 }
 
-async function mayLeave(): Promise<boolean> {
+export async function mayLeave(): Promise<boolean> {
   const answer = await ask({
     title: 'Save your changes?',
     message: `"${getEditSession().state.getState().item.name}" has changes that haven't been saved.`,
@@ -31,14 +27,4 @@ async function mayLeave(): Promise<boolean> {
     ],
   });
   return answer === 'Save' ? saveDocument() : answer === 'Discard';
-}
-
-/** Every way out of the editor asks first while there are unsaved changes. */
-export function useLeavePrompt(): void {
-  const navigation = useNavigation();
-  const isUnsaved = useEditState(hasUnsavedChanges);
-  usePreventRemove(isUnsaved, ({ data }) => {
-    void mayLeave().then((isAllowed) => isAllowed && navigation.dispatch(data.action));
-  });
-  useEffect(() => (isUnsaved ? askBeforeClosing() : undefined), [isUnsaved]);
 }

@@ -1,4 +1,4 @@
-import { ask } from '@/components/overlay/Dialog';
+import { ask, askToDiscard } from '@/components/overlay/Dialog';
 import { withProgress } from '@/components/overlay/progress';
 import { showError, showToast } from '@/components/overlay/Toast';
 import { Cancelled, messageOf } from '@/domain/errors';
@@ -67,11 +67,6 @@ export async function askToDelete(signature: Signature): Promise<void> {
   );
 }
 
-export async function mayDiscardDrawing(): Promise<boolean> {
-  const answer = await ask({
-    title: 'Discard this signature?',
-    message: "It hasn't been saved.",
-    answers: [{ label: 'Discard', variant: 'danger' }],
-  });
-  return answer !== undefined;
+export function mayDiscardDrawing(): Promise<boolean> {
+  return askToDiscard('Discard this signature?', "It hasn't been saved.");
 }

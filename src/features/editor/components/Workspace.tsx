@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { type CanvasPosition, PageCanvas, type PageCanvasHandle } from '@/components/pages';
 import { useLayout } from '@/components/useLayout';
-import { getEditSession, useEditState } from '@/services/editing';
+import { useLeavePrompt } from '@/components/useLeavePrompt';
+import { getEditSession, hasUnsavedChanges, useEditState } from '@/services/editing';
 
 import { WithSidePanel } from '../panel';
-import { useLeavePrompt } from '../saving';
+import { mayLeave } from '../saving';
 import { followTool } from '../tools/followTool';
 import { resetTools, useTools } from '../tools/toolState';
 import { useEditorKeys } from '../useEditorKeys';
@@ -27,7 +28,7 @@ export function Workspace(): ReactElement {
   // The canvas reports a render late when pages have been deleted.
   const pageIndex = Math.min(position?.pageIndex ?? 0, pages.length - 1);
   const sign = useSigning(canvas);
-  useLeavePrompt();
+  useLeavePrompt(useEditState(hasUnsavedChanges), mayLeave);
   useEditorKeys();
   useEffect(() => resetTools, []);
 

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { describeFolderPath } from '@/components/items/wording';
 import { Label } from '@/components/Label';
+import { askToDiscard } from '@/components/overlay/Dialog';
 import { withProgress } from '@/components/overlay/progress';
 import { showError, showToast } from '@/components/overlay/Toast';
 import { TextField } from '@/components/TextField';
+import { useLeavePrompt } from '@/components/useLeavePrompt';
 import { useTree } from '@/components/useTree';
 import { messageOf } from '@/domain/errors';
 import { countOf, formatSize } from '@/domain/format';
@@ -36,19 +38,29 @@ function problemWith(name: string): string | undefined {
 }
 
 interface MergeFormProps {
-  sources: readonly LibraryDocument[];
+  /** In the order that they were picked in. */
+  picked: readonly LibraryDocument[];
   folderId: string;
-  onReorder(sources: readonly LibraryDocument[]): void;
   onMerged(merged: LibraryDocument): void;
 }
 
 /** The name is above the list, where the keyboard cannot cover it. */
-export function MergeForm({ sources, folderId, onReorder, onMerged }: MergeFormProps): ReactElement {
+export function MergeForm({ picked, folderId, onMerged }: MergeFormProps): ReactElement {
   const tree = useTree();
-  const [name, setName] = useState(() => suggestedName(sources));
+  const [sources, setSources] = useState(picked);
+  const [name, setName] = useState(suggestedName(picked));
   const [error, setError] = useState<string>();
   const isMerging = useRef(false);
   const { pageCount, sizeBytes } = totalsOf(sources);
+
+  const isChanged =
+    name !== suggestedName(picked) || sources.some((source, index) => source !== picked[index]);
+  useLeavePrompt(
+    isChanged,
+    async () =>
+      isMerging.current ||
+      askToDiscard('Discard this merge?', 'The name and order that you chose will be lost.'),
+  );
 
   const rename = (typed: string): void => {
     setName(typed);
@@ -99,7 +111,7 @@ export function MergeForm({ sources, folderId, onReorder, onMerged }: MergeFormP
           <Button label="Merge" icon="call-merge" variant="gradient" onPress={merge} />
         </View>
       </View>
-      <SourceList sources={sources} onReorder={onReorder} />
+      <SourceList sources={sources} onReorder={setSources} />
     </View>
   );
 }

@@ -30,9 +30,8 @@ export function MergeScreen({ navigation, route }: ScreenProps<'Merge'>): ReactE
         )}
         {sources && (
           <MergeForm
-            sources={sources}
+            picked={sources}
             folderId={folderId}
-            onReorder={setSources}
             onMerged={({ id }) => navigation.popTo('Library', { newDocumentId: id })}
           />
         )}

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +6,7 @@ import { ColorChoice, PEN_COLORS } from '@/components/ColorChoice';
 import { Label } from '@/components/Label';
 import { showError } from '@/components/overlay/Toast';
 import { PAPER, RADIUS, SHADOW, themedStyles } from '@/components/theme';
-import { askBeforeClosing } from '@/platform/closing';
+import { useLeavePrompt } from '@/components/useLeavePrompt';
 import { ownTouches } from '@/platform/ownTouches';
 import { SignaturePad } from '@/platform/signaturePad';
 import type { SignaturePadHandle } from '@/platform/signaturePadTypes';
@@ -20,17 +19,13 @@ const INKS = PEN_COLORS.slice(0, 3);
 /** The pad with its inks and buttons. Nothing here scrolls, since a scroll view would take the strokes. */
 export function DrawingCard({ onClose }: { onClose(): void }): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation();
   const pad = useRef<SignaturePadHandle>(null);
   const [ink, setInk] = useState(INKS[0]?.value ?? '');
   const [isInked, setInked] = useState(false);
   const [wasRefused, setRefused] = useState(false);
   const isSaving = useRef(false);
 
-  usePreventRemove(isInked, ({ data }) => {
-    void mayDiscardDrawing().then((isAllowed) => isAllowed && navigation.dispatch(data.action));
-  });
-  useEffect(() => (isInked ? askBeforeClosing() : undefined), [isInked]);
+  useLeavePrompt(isInked, mayDiscardDrawing);
 
   const paper = useRef<View>(null);
   useEffect(() => ownTouches(paper.current, false), []);

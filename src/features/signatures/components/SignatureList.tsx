@@ -8,6 +8,7 @@ import { columnsFor, type Spacing } from '@/components/list/CellLayout';
 import { VirtualList } from '@/components/list/VirtualList';
 import { SignatureImage } from '@/components/SignatureImage';
 import { TOUCH_TARGET } from '@/components/theme';
+import { useLayout } from '@/components/useLayout';
 import type { Signature } from '@/services/signatures';
 
 import { askToDelete } from '../changes';
@@ -17,6 +18,7 @@ const LEAST_CARD_WIDTH = 220;
 const PICTURE_HEIGHT = 120;
 
 export function SignatureList({ signatures }: { signatures: readonly Signature[] }): ReactElement {
+  const { textScale } = useLayout();
   return (
     <VirtualList
       role="list"
@@ -25,7 +27,7 @@ export function SignatureList({ signatures }: { signatures: readonly Signature[]
       sections={(width) => [
         {
           count: signatures.length,
-          columns: columnsFor(width, LEAST_CARD_WIDTH, SPACING),
+          columns: columnsFor(width, LEAST_CARD_WIDTH * textScale, SPACING),
           cellHeight: PICTURE_HEIGHT + TOUCH_TARGET + 16,
         },
       ]}
