@@ -9,6 +9,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EngineHost } from '@/components/EngineHost';
 import { OverlayHost } from '@/components/overlay/overlays';
 import { ToastHost } from '@/components/overlay/Toast';
+import { useToastsPerScreen } from '@/components/overlay/useToastsPerScreen';
 import type { Routes } from '@/components/routes';
 import { SystemTheme, useTheme } from '@/components/theme';
 import { EditorScreen } from '@/features/editor';
@@ -28,6 +29,7 @@ const Stack = createNativeStackNavigator<Routes>();
 
 function Screens(): ReactElement {
   const theme = useTheme();
+  const listeners = useToastsPerScreen();
   const base = theme.isDark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
@@ -35,7 +37,10 @@ function Screens(): ReactElement {
       documentTitle={{ enabled: false }}
     >
       {/* A full-screen back swipe would compete with panning a page or an image. */}
-      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      <Stack.Navigator
+        screenListeners={listeners}
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      >
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="Organizer" component={OrganizerScreen} />

@@ -9,8 +9,11 @@ import { announce } from '@/platform/input';
 import { Icon } from '../Icon';
 import { Label } from '../Label';
 import { SHADOW, themedStyles, TOUCH_TARGET, useTheme } from '../theme';
+import { useLayout } from '../useLayout';
 
 const SHOWN_MS = 8000;
+/** In a narrower window a toast rides above the row of Trash, Apply or Save as PDF, which it would cover. */
+const LOW_FROM_WIDTH = 1100;
 
 interface Toast {
   message: string;
@@ -43,7 +46,8 @@ export function showError(error: unknown): void {
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const toast = useToast((state) => state.toast);
-  const { bottom } = useSafeAreaInsets();
+  const { width, textScale } = useLayout();
+  const bottom = useSafeAreaInsets().bottom + (width < LOW_FROM_WIDTH * textScale ? 84 : 20);
   useEffect(() => {
     if (!toast || toast.details?.length) return;
     const timer = setTimeout(hideToast, SHOWN_MS);
@@ -51,7 +55,7 @@ export function ToastHost(): ReactElement {
   }, [toast]);
   // The status region is always there, because screen readers announce only changes to one that they know.
   return (
-    <View style={[styles.anchor, { bottom: bottom + 20 }]}>
+    <View style={[styles.anchor, { bottom }]}>
       <View role="status" style={styles.region}>
         {toast && !toast.isError && <ToastPill toast={toast} />}
       </View>

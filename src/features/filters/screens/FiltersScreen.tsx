@@ -48,8 +48,8 @@ export function FiltersScreen({ navigation, route }: ScreenProps<'Filters'>): Re
       applyFilter(getEditSession(), chosenPages, filter, task),
     ).then(
       () => {
-        showToast({ message: doneMessage(filter, changedCount) });
         if (navigation.isFocused()) navigation.goBack();
+        showToast({ message: doneMessage(filter, changedCount) });
       },
       (error: unknown) => {
         showError(error);

@@ -71,8 +71,8 @@ export function ResizeScreen({ navigation }: ScreenProps<'Resize'>): ReactElemen
     setSaving(true);
     withProgress('Resizing', (task) => work(options, task)).then(
       (message) => {
-        showToast({ message });
         if (navigation.isFocused()) navigation.goBack();
+        showToast({ message });
       },
       (error: unknown) => {
         showError(error);
