@@ -19,6 +19,9 @@ const INK: Record<ButtonVariant, ColorRole> = {
   gradient: 'onGradient',
 };
 
+const DIMMED_ALPHA = '50';
+const DOUBLE_TAP_MS = 500;
+
 export interface ButtonProps {
   /** The accessible name, and the visible text unless `iconOnly`. */
   label: string;
@@ -28,6 +31,10 @@ export interface ButtonProps {
   iconOnly?: boolean;
   variant?: ButtonVariant;
   disabled?: boolean;
+  /** It cannot do its work, but a press says why. Only the icon fades, so the label stays readable. */
+  dimmed?: boolean;
+  /** For work that may end between the two taps, and should not be done twice. */
+  ignoresDoubleTap?: boolean;
   /** For a button that stays on, such as a tool. */
   active?: boolean;
   /** False leaves it out of the Tab order, where a parent handles the keys. */
@@ -43,6 +50,8 @@ export function Button(props: ButtonProps): ReactElement {
     iconOnly,
     variant = 'plain',
     disabled,
+    dimmed,
+    ignoresDoubleTap,
     active,
     tabStop = true,
     style,
@@ -50,6 +59,12 @@ export function Button(props: ButtonProps): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const view = useRef<View>(null);
+  const lastPress = useRef(0);
+  const press = (): void => {
+    if (ignoresDoubleTap && Math.abs(Date.now() - lastPress.current) < DOUBLE_TAP_MS) return;
+    lastPress.current = Date.now();
+    onPress(view.current);
+  };
   const ink = active ? 'accent' : INK[variant];
   return (
     <Pressable
@@ -60,7 +75,7 @@ export function Button(props: ButtonProps): ReactElement {
       accessibilityState={{ selected: active }}
       disabled={disabled}
       tabIndex={disabled ? -1 : tabIndexFor(tabStop)}
-      onPress={() => onPress(view.current)}
+      onPress={press}
       style={({ pressed }) => [
         styles.button,
         !iconOnly && styles.labelled,
@@ -72,7 +87,7 @@ export function Button(props: ButtonProps): ReactElement {
       ]}
     >
       {variant === 'gradient' && <Gradient />}
-      {icon && <Icon name={icon} color={theme[ink]} />}
+      {icon && <Icon name={icon} color={dimmed ? `${theme[ink]}${DIMMED_ALPHA}` : theme[ink]} />}
       {!iconOnly && (
         <Label
           variant={variant === 'header' || variant === 'plain' ? 'label' : 'row'}

@@ -6,13 +6,13 @@ import type { ScreenProps } from '@/components/routes';
 import { themedStyles } from '@/components/theme';
 import { useLayout } from '@/components/useLayout';
 
-import { togglePanel, useShownPanel } from '../panel';
+import { TAB_TITLES, togglePanel, useShownPanel } from '../panel';
 import { ToolButton } from './ToolButton';
 
 const PANELS = [
-  { tab: 'thumbnails', label: 'Thumbnails', icon: 'view-agenda-outline' },
-  { tab: 'search', label: 'Search', icon: 'magnify' },
-  { tab: 'bookmarks', label: 'Bookmarks', icon: 'bookmark-outline' },
+  { tab: 'thumbnails', icon: 'view-agenda-outline' },
+  { tab: 'search', icon: 'magnify' },
+  { tab: 'bookmarks', icon: 'bookmark-outline' },
 ] as const;
 
 /** The side panel's tabs, on the panel's side, and the screens that work on whole pages. */
@@ -23,8 +23,14 @@ export function DocumentButtons({ pageId }: { pageId: string }): ReactElement {
   const shown = useShownPanel();
   return (
     <View style={[styles.buttons, { flexDirection: rowDirection }]}>
-      {PANELS.map(({ tab, ...button }) => (
-        <ToolButton key={tab} {...button} active={tab === shown} onPress={() => togglePanel(tab)} />
+      {PANELS.map(({ tab, icon }) => (
+        <ToolButton
+          key={tab}
+          label={TAB_TITLES[tab]}
+          icon={icon}
+          active={tab === shown}
+          onPress={() => togglePanel(tab)}
+        />
       ))}
       <View style={styles.divider} />
       <ToolButton

@@ -14,13 +14,15 @@ interface ToolButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'active' 
 
 /** An icon over its name. */
 export function ToolButton({ edits, onPress, ...button }: ToolButtonProps): ReactElement {
-  const { isNarrow } = useLayout();
+  const { isNarrow, isCramped } = useLayout();
   const reason = edits ? getEditSession().readOnlyReason : null;
   return (
     <Button
       {...button}
+      iconOnly={isCramped}
+      dimmed={reason !== null}
       onPress={reason === null ? onPress : () => showToast({ message: reason, isError: true })}
-      style={[styles.stacked, isNarrow && styles.tight, reason !== null && styles.off]}
+      style={[styles.stacked, (isNarrow || isCramped) && styles.tight]}
     />
   );
 }
@@ -28,5 +30,4 @@ export function ToolButton({ edits, onPress, ...button }: ToolButtonProps): Reac
 const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', gap: 2, minWidth: 56, paddingHorizontal: 6, paddingVertical: 5 },
   tight: { minWidth: TOUCH_TARGET, paddingHorizontal: 3 },
-  off: { opacity: 0.45 },
 });

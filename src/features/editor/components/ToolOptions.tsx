@@ -32,12 +32,13 @@ const SHAPES = [
 ] as const;
 
 function Hint({ text }: { text: string }): ReactElement {
-  const { isMirrored } = useLayout();
+  const { isMirrored, textScale } = useLayout();
   return (
     <Label
       variant="detail"
       color="secondaryText"
-      numberOfLines={2}
+      // The bar must not grow, or the page would move.
+      numberOfLines={textScale > 1.5 ? 1 : 2}
       style={[styles.hint, { textAlign: isMirrored ? 'left' : 'right' }]}
     >
       {text}

@@ -9,6 +9,7 @@ import { takeTool, type Tool, useTools } from '../tools/toolState';
 import { ToolButton } from './ToolButton';
 
 const RAIL_WIDTH = 84;
+const ICON_RAIL_WIDTH = 56;
 
 const TOOLS: readonly { tool: Tool; label: string; icon: IconName }[] = [
   { tool: 'select', label: 'Select', icon: 'cursor-default-outline' },
@@ -25,13 +26,17 @@ const TOOLS: readonly { tool: Tool; label: string; icon: IconName }[] = [
 /** The tools that work on a page. Pressing the one in use puts it down. */
 export function ToolRail({ onSign }: { onSign(): void }): ReactElement {
   const styles = useStyles();
-  const { isMirrored, textScale } = useLayout();
+  const { isMirrored, isCramped, textScale } = useLayout();
   const inUse = useTools((state) => state.tool);
   return (
     <View
       role="toolbar"
       aria-label="Tools"
-      style={[styles.rail, isMirrored ? styles.left : styles.right, { width: RAIL_WIDTH * textScale }]}
+      style={[
+        styles.rail,
+        isMirrored ? styles.left : styles.right,
+        { width: isCramped ? ICON_RAIL_WIDTH : RAIL_WIDTH * textScale },
+      ]}
     >
       <ScrollView contentContainerStyle={styles.tools} keyboardShouldPersistTaps="handled">
         {TOOLS.map(({ tool, ...button }) => (

@@ -1,16 +1,21 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ask, Dialog } from '@/components/overlay/Dialog';
+import { askToDiscard, Dialog } from '@/components/overlay/Dialog';
 import { showOverlay } from '@/components/overlay/overlays';
 import { TextField } from '@/components/TextField';
+import { useLayout } from '@/components/useLayout';
 import { messageOf } from '@/domain/errors';
+
+const LINE_HEIGHT = 22;
+const PADDING = 12;
 
 interface TextRequest {
   title: string;
   label: string;
   initialText: string;
   hint?: string;
+  /** Enter starts a new line. Without it, Enter applies, and the one line wraps so that all of it shows. */
   multiline?: boolean;
   /** Its rejection shows by the field, and the typed text stays. `signal` aborts when the dialog is closed. */
   submit(typed: string, signal: AbortSignal): Promise<void>;
@@ -22,9 +27,9 @@ export function askForText(request: TextRequest): void {
   let close = (): void => undefined;
   // Escape and Android's back button are easily pressed by mistake.
   const dismiss = async (): Promise<void> => {
-    const answers = [{ label: 'Discard', variant: 'danger' }] as const;
-    const question = { title: 'Discard your text?', message: "What you typed hasn't been applied.", answers };
-    if (typed === request.initialText || (await ask(question))) close();
+    const isUnchanged = typed === request.initialText;
+    if (isUnchanged || (await askToDiscard('Discard your text?', "What you typed hasn't been applied.")))
+      close();
   };
   void showOverlay((closeOverlay) => {
     close = () => {
@@ -43,6 +48,7 @@ interface TextDialogProps extends TextRequest {
 
 function TextDialog(props: TextDialogProps): ReactElement {
   const { title, label, initialText, hint, multiline, submit, signal, onType, onClose } = props;
+  const { textScale } = useLayout();
   const [typed, setTyped] = useState(initialText);
   const [error, setError] = useState<string>();
   const [isBusy, setBusy] = useState(false);
@@ -58,9 +64,10 @@ function TextDialog(props: TextDialogProps): ReactElement {
       setError(messageOf(reason));
     });
   };
-  const change = (text: string): void => {
+  const change = (entered: string): void => {
     // What is being checked is what will be applied.
     if (isSubmitting.current) return;
+    const text = multiline ? entered : entered.replace(/[\r\n]+/g, ' ');
     setTyped(text);
     setError(undefined);
     onType(text);
@@ -81,18 +88,19 @@ function TextDialog(props: TextDialogProps): ReactElement {
         error={error}
         hint={isBusy ? 'Applying…' : hint}
         autoFocus
-        {...(multiline
-          ? { multiline, style: styles.lines }
-          : {
-              onSubmitEditing: apply,
-              submitBehavior: 'submit',
-              blurOnSubmit: false,
-              enterKeyHint: 'done',
-              autoCapitalize: 'none',
-            })}
+        multiline
+        style={[styles.lines, { height: (multiline ? 5 : 3) * LINE_HEIGHT * textScale + 2 * PADDING }]}
+        {...(!multiline && {
+          onSubmitEditing: apply,
+          submitBehavior: 'submit',
+          // A browser's field of several lines submits only if it may lose the focus.
+          blurOnSubmit: true,
+          enterKeyHint: 'done',
+          autoCapitalize: 'none',
+        })}
       />
     </Dialog>
   );
 }
 
-const styles = StyleSheet.create({ lines: { height: 140, paddingVertical: 12, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({ lines: { paddingVertical: PADDING, textAlignVertical: 'top' } });

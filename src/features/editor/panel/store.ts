@@ -30,7 +30,7 @@ function setShown(isShown: boolean): void {
   else useSettings.setState({ sidePanelCollapsed: !isShown });
 }
 
-export function showTab(tab: PanelTab): void {
+function showTab(tab: PanelTab): void {
   usePanel.setState(tab === 'search' ? { tab } : { tab, chosen: null });
   setShown(true);
 }

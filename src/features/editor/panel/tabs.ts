@@ -11,3 +11,5 @@ export interface TabProps {
 }
 
 export const SPACING: Spacing = { padding: 12, gap: 8 };
+
+export const TAB_TITLES = { thumbnails: 'Thumbnails', search: 'Search', bookmarks: 'Bookmarks' };

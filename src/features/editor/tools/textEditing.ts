@@ -34,7 +34,9 @@ export function retype(page: PlanPage, target: TextRun | TextEdit): void {
     hint: edit && `It replaces "${replaced.text}"`,
     async submit(typed, signal) {
       if (typed === target.text) return;
-      if (edit && typed === replaced.text) return removeAnnotations([edit.id]);
+      // On a page that has become a picture, the old run is no longer there to come back.
+      if (edit && typed === replaced.text && (await runsOf(page, [], { signal })).length > 0)
+        return removeAnnotations([edit.id]);
       if (!isStored(page.source)) throw new Refusal(NO_TEXT);
       const text = typed.normalize('NFC');
       const check = await checkTextEdit({ page: page.source, replaced, text, earlier: edit }, signal);

@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { withProgress } from '@/components/overlay/progress';
-import { hideToast, showError, showToast } from '@/components/overlay/Toast';
+import { showError, showToast } from '@/components/overlay/Toast';
 import type { ScreenProps } from '@/components/routes';
 import { Header, Screen } from '@/components/Screen';
 import { themedStyles, useTheme } from '@/components/theme';
@@ -22,27 +22,32 @@ export function ImageViewerScreen({ navigation, route }: ScreenProps<'ImageViewe
   const theme = useTheme();
   const [image, retry] = useStoredImage(route.params.documentId);
   const { item } = image;
-  const { isNarrow } = useLayout();
+  const { isNarrow, isCramped } = useLayout();
 
   const convert = (original: LibraryDocument): Promise<void> =>
     withProgress('Converting to PDF', (task) => convertToPdf(getLibrary(), original, task)).then((pdf) => {
       const message = `Created "${pdf.name}"`;
       if (!navigation.isFocused()) return showToast({ message });
       showToast({ message, onOpen: () => navigation.replace('Editor', { documentId: pdf.id }) });
-      // Open replaces this screen, so it must not outlast it.
-      navigation.addListener('beforeRemove', hideToast);
     }, showError);
 
   return (
     <Screen>
       <Header flat title={item?.name ?? 'Image'} onBack={() => navigation.goBack()}>
         {image.status === 'ready' && (
-          <Button label="Convert to PDF" icon="file-pdf-box" onPress={() => void convert(image.item)} />
+          <Button
+            label="Convert to PDF"
+            icon="file-pdf-box"
+            ignoresDoubleTap
+            iconOnly={isCramped}
+            onPress={() => void convert(image.item)}
+          />
         )}
         {item && (
           <Button
             label="Export"
             icon="export-variant"
+            ignoresDoubleTap
             iconOnly={isNarrow}
             onPress={() => void exportItems([item])}
           />
