@@ -1,6 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { expect, test } from '../support/app';
+import { expectAccessible } from '../support/axe';
 import { quadrantPng } from '../support/imageFixtures';
 import { expectContents, expectTree, numbered } from '../support/libraryScreen';
 import { makePdf } from '../support/pdfFixtures';
@@ -57,18 +56,9 @@ test('the keys act on the focused item of the contents, and Escape closes a dial
   await expectTree(app, ['Library', 'Tax']);
 });
 
-const scanner = (page) => async (state) => {
-  // The only frame is the hidden engine page, and leaving it out makes a scan much quicker.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ iframes: false }).analyze();
-  const found = violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-  );
-  expect.soft(found, state).toEqual([]);
-};
-
 for (const colorScheme of ['light', 'dark']) {
   test(`axe finds no violation in ${colorScheme}`, async ({ app, page }) => {
-    const scan = scanner(page);
+    const scan = (state) => expectAccessible(page, state);
     await page.emulateMedia({ colorScheme });
     await scan('empty');
     await seedLibrary(app, ['Tax/2024/a.pdf', 'Bills/', 'b.pdf', 'c.pdf'], { open: 'all' });
@@ -93,7 +83,7 @@ for (const colorScheme of ['light', 'dark']) {
   });
 
   test(`axe finds no violation outside the library in ${colorScheme}`, async ({ app, page }) => {
-    const scan = scanner(page);
+    const scan = (state) => expectAccessible(page, state);
     const tap = (name, role = 'button') =>
       page.getByRole(role, { name, exact: true }).filter({ visible: true }).first().tap();
     await page.emulateMedia({ colorScheme });

@@ -1,6 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { expect, test } from '../support/app';
+import { expectAccessible } from '../support/axe';
 import { exported, leave, save } from '../support/editing';
 import { changedEdges, Editor, expectNear } from '../support/editorScreen';
 import { makePdf } from '../support/pdfFixtures';
@@ -121,7 +120,7 @@ test('every button is accessible, and whole on screen in landscape, portrait and
   await Editor.open(app, 1);
   const names = `Select,Edit Text,Highlight,Underline,Strikeout,Note,Shape,Freehand pen,Eraser,Signature,Undo,Redo,Search,Bookmarks,Thumbnails,Pages,Filters,Resize,Save`;
   await app.button('Shape').tap();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
   for (const [width, height] of [
     [1133, 744],
     [820, 1180],
@@ -150,6 +149,7 @@ test('a file with an owner password can be read, and its tools say why they are 
   ]).output;
   const editor = await Editor.open(app, locked);
   await expect(page.getByRole('note')).toContainText('Remove the password first');
+  await expectAccessible(page);
   for (const name of ['Freehand pen', 'Signature', 'Pages']) {
     await app.button(name).tap();
     await expect(app.alert).toContainText('Remove the password first');

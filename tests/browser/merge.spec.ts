@@ -1,6 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { expect, named, test } from '../support/app';
+import { expectAccessible } from '../support/axe';
 import { exported } from '../support/editing';
 import { quadrantPng } from '../support/imageFixtures';
 import { numbered, scroller } from '../support/libraryScreen';
@@ -27,7 +26,7 @@ test('10: PDFs of 2 and 3 pages merge into a new one of 5, and both stay', async
   await app.item('b.pdf').tap();
   await app.button('Merge').tap();
   await expect(nameField(app)).toHaveValue('a merged');
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
 
   const { x, y } = await source(app, 'a.pdf').boundingBox();
   await app.finger.drag(source(app, 'b.pdf'), { x: x + 200, y: y + 5 });
@@ -76,6 +75,9 @@ test('in a narrow window, a wrong selection or name is explained and can be put 
   await expect(page.getByText('Enter a name')).toBeVisible();
   await app.button('Move a.pdf down').tap();
   await nameField(app).fill('A');
+  await app.button('Back').tap();
+  await expect(app.dialog).toHaveAccessibleName('Discard this merge?');
+  await app.button('Cancel', app.dialog).tap();
   await nameField(app).press('Enter');
   await expect(app.status).toContainText('into "A (2).pdf"');
   expect(wordsIn(await exported(app, 'A (2).pdf'))[0]).toBe('B1');

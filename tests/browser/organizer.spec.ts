@@ -1,8 +1,8 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { PDFName } from 'pdf-lib';
 import { PNG } from 'pngjs';
 
 import { expect, test } from '../support/app';
+import { expectAccessible } from '../support/axe';
 import { quadrantPng } from '../support/imageFixtures';
 import { dragged, numbered, scroller, scrollTopOf } from '../support/libraryScreen';
 import { Organizer } from '../support/organizer';
@@ -24,7 +24,7 @@ test('9: deleting the only page is blocked', async ({ app, page }) => {
   await expect(app.alert).toContainText('A PDF needs at least one page');
   await expect(organizer.cells).toHaveCount(1);
   await expect(app.button('Undo')).toBeDisabled();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(page);
 });
 
 test('pages are dragged, moved by key, turned, duplicated and deleted, with Undo and Redo', async ({

@@ -1,6 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { expect, test } from '../support/app';
+import { expectAccessible } from '../support/axe';
 import { exported, leave, save } from '../support/editing';
 import { makePdf, pdfFile } from '../support/pdfFixtures';
 import { damageOf, pageTexts } from '../support/pdfReaders';
@@ -33,7 +32,7 @@ test('a custom size is checked as it is typed, and saved as a new file', async (
   await field(app, 'Height').fill('210.2');
   await choose(app, 'Compress');
   await expect(estimate(app)).toBeVisible();
-  expect((await new AxeBuilder({ page: app.page }).exclude('iframe').analyze()).violations).toEqual([]);
+  await expectAccessible(app.page);
   await app.button('Save as new file').tap();
   await expect(app.status).toContainText('Saved as "lease resized.pdf"');
   await leave(app);
