@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- A screen's code first runs when it is opened, not at start-up. */
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
@@ -12,17 +13,8 @@ import { ToastHost } from '@/components/overlay/Toast';
 import { useToastsPerScreen } from '@/components/overlay/useToastsPerScreen';
 import type { Routes } from '@/components/routes';
 import { SystemTheme, useTheme } from '@/components/theme';
-import { EditorScreen } from '@/features/editor';
-import { FiltersScreen } from '@/features/filters';
-import { ImageViewerScreen } from '@/features/imageViewer';
 import { LibraryScreen } from '@/features/library';
-import { MergeScreen } from '@/features/merge';
-import { OrganizerScreen } from '@/features/organizer';
-import { ResizeScreen } from '@/features/resize';
-import { SettingsScreen } from '@/features/settings';
-import { SignaturesScreen } from '@/features/signatures';
 import { StartUp } from '@/features/startUp';
-import { WebCaptureScreen } from '@/features/webCapture';
 import { CookieEraser } from '@/platform/siteData';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -42,15 +34,24 @@ function Screens(): ReactElement {
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       >
         <Stack.Screen name="Library" component={LibraryScreen} />
-        <Stack.Screen name="Editor" component={EditorScreen} />
-        <Stack.Screen name="Organizer" component={OrganizerScreen} />
-        <Stack.Screen name="Filters" component={FiltersScreen} />
-        <Stack.Screen name="Resize" component={ResizeScreen} />
-        <Stack.Screen name="Merge" component={MergeScreen} />
-        <Stack.Screen name="WebCapture" component={WebCaptureScreen} />
-        <Stack.Screen name="Signatures" component={SignaturesScreen} />
-        <Stack.Screen name="ImageViewer" component={ImageViewerScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Editor" getComponent={() => require('@/features/editor').EditorScreen} />
+        <Stack.Screen name="Organizer" getComponent={() => require('@/features/organizer').OrganizerScreen} />
+        <Stack.Screen name="Filters" getComponent={() => require('@/features/filters').FiltersScreen} />
+        <Stack.Screen name="Resize" getComponent={() => require('@/features/resize').ResizeScreen} />
+        <Stack.Screen name="Merge" getComponent={() => require('@/features/merge').MergeScreen} />
+        <Stack.Screen
+          name="WebCapture"
+          getComponent={() => require('@/features/webCapture').WebCaptureScreen}
+        />
+        <Stack.Screen
+          name="Signatures"
+          getComponent={() => require('@/features/signatures').SignaturesScreen}
+        />
+        <Stack.Screen
+          name="ImageViewer"
+          getComponent={() => require('@/features/imageViewer').ImageViewerScreen}
+        />
+        <Stack.Screen name="Settings" getComponent={() => require('@/features/settings').SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
