@@ -10,16 +10,14 @@ const sizeByPath = new Map<string, number>();
 /** The bytes that no folder counts: the copies that keep annotations editable, and signatures. */
 export async function measureWorkingFiles(files: FileStore, signal: AbortSignal): Promise<number> {
   const paths = (await Promise.all(WORKING_DIRECTORIES.map((directory) => files.list(directory)))).flat();
-  let total = 0;
-  let measured = 0;
-  for (const path of paths) {
-    if (signal.aborted) break;
-    if (!sizeByPath.has(path)) {
-      const size = await files.sizeOf(path);
-      if (size !== null) sizeByPath.set(path, size);
-      if (++measured % FILES_IN_A_TURN === 0) await new Promise((resolve) => setTimeout(resolve));
-    }
-    total += sizeByPath.get(path) ?? 0;
+  const unmeasured = paths.filter((path) => !sizeByPath.has(path));
+  const measure = async (path: string): Promise<void> => {
+    const size = await files.sizeOf(path);
+    if (size !== null) sizeByPath.set(path, size);
+  };
+  for (let start = 0; start < unmeasured.length && !signal.aborted; start += FILES_IN_A_TURN) {
+    if (start > 0) await new Promise((resolve) => setTimeout(resolve));
+    await Promise.all(unmeasured.slice(start, start + FILES_IN_A_TURN).map(measure));
   }
-  return total;
+  return paths.reduce((total, path) => total + (sizeByPath.get(path) ?? 0), 0);
 }
