@@ -4,6 +4,7 @@ import { exported, leave, save } from '../support/editing';
 import { changedEdges, Editor, expectNear } from '../support/editorScreen';
 import { makePdf } from '../support/pdfFixtures';
 import { damageOf, runOn } from '../support/pdfReaders';
+import { storedFiles } from '../support/transfers';
 
 test('leaving with unsaved changes asks first', async ({ app, page }) => {
   const editor = await Editor.open(app, 1);
@@ -30,6 +31,23 @@ test('leaving with unsaved changes asks first', async ({ app, page }) => {
   await editor.use('Eraser', [150, 340]);
   await app.button('Undo').tap();
   await leave(app);
+});
+
+test('the library under the editor draws a thumbnail only once it is shown again', async ({ app, page }) => {
+  const editor = await Editor.open(app, 1);
+  await editor.face(1);
+  await editor.use('Freehand pen', [100, 340], [200, 340]);
+  const thumbnails = async () =>
+    (await storedFiles(page, 'thumbnails')).filter((name) => name.endsWith('.jpg'));
+  await expect.poll(thumbnails).toHaveLength(1);
+  const [old] = await thumbnails();
+  const added = async () => (await thumbnails()).filter((name) => name !== old);
+  await save(app);
+  await editor.use('Freehand pen', [100, 440], [200, 440]);
+  await save(app);
+  expect(await added()).toEqual([]);
+  await leave(app);
+  await expect.poll(added).toHaveLength(1);
 });
 
 test('an engine that dies during Save leaves the old document whole and the work on screen', async ({

@@ -17,8 +17,8 @@ const source = (app, name) => sources(app).getByRole('listitem', { name: named(n
 const nameField = (app) => app.page.getByRole('textbox', { name: 'Name' });
 
 test('10: PDFs of 2 and 3 pages merge into a new one of 5, and both stay', async ({ app, page }) => {
-  // Enough documents that the new one lies below the screen.
-  await seedLibrary(app, numbered(40, 'm#.pdf'));
+  // Enough documents that the new one lies far below the screen.
+  await seedLibrary(app, numbered(2100, 'm#.pdf'));
   const files = await twoPdfs();
   await importAll(app, files);
   await app.button('Select').tap();

@@ -1,6 +1,7 @@
 import { ROOT_ID, TRASH_ID } from '@/domain/items';
 import { SORT_FIELDS } from '@/domain/sorting';
-import { readListing } from '@/services/library/listing';
+import { documentIndexIn, readListing } from '@/services/library/listing';
+import { replacePageRecords } from '@/services/library/pageRecords';
 
 import { quietTask, TestLibrary } from '../support/testLibrary';
 
@@ -92,6 +93,38 @@ describe.each([
       expect(measures).toEqual([...measures].sort((a, b) => (order.descending ? b - a : a - b)));
     }
   });
+
+  test.each(ORDERS)('a document is found at its place when sorted by %o', async (order) => {
+    const query = { folderId: (await app.folder('Home/Pile')).id, filter: '', order };
+    const { documents } = await readListing(app.library, query);
+    for (const index of [0, 1, 17, scanCount - 1])
+      expect(await documentIndexIn(app.library, query, documents[index].id)).toBe(index);
+    expect(await documentIndexIn(app.library, { folderId: home.id, order }, documents[0].id)).toBeUndefined();
+  });
+});
+
+test("a folder's record is replaced when its documents change, and only then", async () => {
+  app = await TestLibrary.open();
+  const { library } = app;
+  const [scan, inner] = [await app.document('Tax/scan.pdf'), await app.folder('Tax/2024')];
+  const other = await app.folder('Other');
+  const replaces = async (change, folderId = scan.parentId) => {
+    const before = library.tree.node(folderId).folder;
+    await change();
+    return library.tree.node(folderId).folder !== before;
+  };
+  expect(await replaces(() => app.document('Tax/2024/bill.pdf'))).toBe(false);
+  expect(await replaces(() => library.move([inner], other.id))).toBe(false);
+  for (const change of [
+    () => library.rename(scan, 'bill'),
+    () => library.change((transaction) => transaction.replaceFiles(scan, scan)),
+    () => library.duplicate(scan, quietTask()),
+    () => library.move([scan], TRASH_ID),
+    () => library.restore([scan]),
+  ])
+    expect(await replaces(change)).toBe(true);
+  expect(await replaces(() => library.move([scan], TRASH_ID), TRASH_ID)).toBe(true);
+  expect(await replaces(() => library.emptyTrash(), TRASH_ID)).toBe(true);
 });
 
 test('folders sort in natural order, by date, and by the size of all that they hold', async () => {
@@ -133,7 +166,9 @@ describe('query plans', () => {
     for (const [sql, values] of statements) {
       for (const { detail } of await query(`EXPLAIN QUERY PLAN ${sql}`, values))
         if (
-          /^SCAN (folders|documents|loose_files)|TEMP B-TREE|AUTOMATIC/.test(detail) &&
+          /^SCAN (folders|documents|annotations|bookmarks|loose_files)|image_path>|TEMP B-TREE|AUTOMATIC/.test(
+            detail,
+          ) &&
           !detail.includes('documents_by_deletion')
         )
           steps.push(`${detail}: ${sql}`);
@@ -146,6 +181,13 @@ describe('query plans', () => {
     const changes = async () => {
       const scan = await app.document('Inbox/scan 5.pdf');
       const inbox = await app.folder('Inbox');
+      const placed = { id: '', pageId: '0', createdAt: 0 };
+      const records = {
+        annotations: [{ ...placed, type: 'signature', color: '#000000', imagePath: 'signatures/a.png' }],
+        bookmarks: [{ ...placed, label: 'Start' }],
+      };
+      await library.change((transaction) => replacePageRecords(transaction, scan.id, records));
+      await library.duplicate(scan, quietTask());
       await library.undo(await library.move([scan, await app.folder('Other')], pile.id));
       await library.rename(scan, 'bill');
       await library.rename(inbox, 'In');
@@ -163,6 +205,9 @@ describe('query plans', () => {
   test.each(ORDERS)('a folder, Trash and a large filter are read in index order by %o', async (order) => {
     const list = (folderId, filter) => () => readListing(app.library, { folderId, filter, order }, 0, 60);
     expect(await costlySteps(list(pile.id, ''))).toEqual([]);
+    expect(
+      await costlySteps(() => documentIndexIn(app.library, { folderId: pile.id, order }, 'Pile/9')),
+    ).toEqual([]);
     expect(await costlySteps(list(TRASH_ID, ''))).toEqual([]);
     // A filter has to look at names until its window is full, and does so in an index that holds them.
     for (const folderId of [ROOT_ID, pile.id]) {

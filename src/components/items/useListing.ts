@@ -3,8 +3,9 @@ import { shallow } from 'zustand/shallow';
 
 import { messageOf } from '@/domain/errors';
 import type { Item } from '@/domain/items';
+import { filterKey } from '@/domain/names';
 import { getLibrary } from '@/services/library';
-import { type Listing, type ListingQuery, readListing } from '@/services/library/listing';
+import { listedFolders, type Listing, type ListingQuery, readListing } from '@/services/library/listing';
 
 import { useTree } from '../useTree';
 
@@ -33,21 +34,28 @@ function reuseUnchanged(previous: Listing | undefined, next: Listing): Listing {
   return { ...next, documents };
 }
 
-/** Keeps a listing true to the library and to the scroll position. Only one read is under way, and the newest wish wins. */
-export function useListing(query: ListingQuery): LiveListing {
+/**
+ * Keeps a listing true to the library and to the scroll position. Only one read is under way, and the newest
+ * wish wins. A covered listing lets changes pass, and catches up when it is shown again.
+ */
+export function useListing(query: ListingQuery, isCovered: boolean = false): LiveListing {
   const tree = useTree();
-  const [listing, setListing] = useState<Listing>();
+  const [stored, setStored] = useState<Listing>();
   const [problem, setProblem] = useState<string>();
   const [scrolled, setScrolled] = useState({ query, first: 0 });
   const lastRead = useRef(Promise.resolve());
   const first = scrolled.query === query ? scrolled.first : 0;
+  // A change to a document replaces its folder's record. A filter's hits can change with any folder.
+  const revision = filterKey(query.filter) ? tree : tree.find(query.folderId)?.folder;
+  const isPaused = isCovered && stored?.query === query;
 
   useEffect(() => {
+    if (isPaused) return;
     let isWanted = true;
     const read = async (): Promise<void> => {
       if (!isWanted) return;
       const next = await readListing(getLibrary(), query, first, WINDOW.size);
-      const show = (): void => setListing((previous) => reuseUnchanged(previous, next));
+      const show = (): void => setStored((previous) => reuseUnchanged(previous, next));
       setProblem(undefined);
       // Drawing hits must give way to the next keystroke.
       if (next.isFiltered) startTransition(show);
@@ -57,7 +65,11 @@ export function useListing(query: ListingQuery): LiveListing {
     return () => {
       isWanted = false;
     };
-  }, [query, first, tree]);
+  }, [query, first, revision, isPaused]);
+
+  // Subfolders are in memory, so they change in the same frame as the tree.
+  const listing =
+    stored?.isFiltered === false ? { ...stored, folders: listedFolders(tree, stored.query) } : stored;
 
   const onFirstIndexChange = (index: number): void => {
     if (listing?.query !== query) return;

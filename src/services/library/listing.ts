@@ -5,7 +5,7 @@ import { type SortField, sortFolders, type SortOrder } from '@/domain/sorting';
 import type { Database, SqlValue } from '@/platform/database';
 
 import type { LibraryStorage } from './LibraryStorage';
-import { IN_LIST, readDocuments } from './reads';
+import { IN_LIST, readAll, readDocuments } from './reads';
 
 const SORT_COLUMNS: Record<SortField, string> = { name: 'sort_key', date: 'updated_at', size: 'size_bytes' };
 /** A filter over fewer documents than this reads them all and sorts the hits; a larger one walks a sorted index. */
@@ -29,7 +29,9 @@ export interface Listing {
   documents: readonly LibraryDocument[];
 }
 
-function listedFolders(tree: FolderTree, { folderId, order }: ListingQuery, key: string): Folder[] {
+export function listedFolders(tree: FolderTree, { folderId, filter, order }: ListingQuery): Folder[] {
+  if (!tree.find(folderId)) return [];
+  const key = filterKey(filter);
   const folders =
     key && folderId !== TRASH_ID
       ? tree.search(folderId, key)
@@ -101,7 +103,7 @@ async function readFromTree(
   );
   return {
     ...empty,
-    folders: listedFolders(tree, query, key),
+    folders: listedFolders(tree, query),
     documentCount: key ? first + documents.length : node.folder.documentCount,
     documents,
   };
@@ -115,4 +117,19 @@ export function readListing(
   limit: number = -1,
 ): Promise<Listing> {
   return storage.read((database) => readFromTree(database, storage.tree, query, first, limit));
+}
+
+/** A document's place among those of a folder, counted in an index. Undefined when it is not in that folder. */
+export async function documentIndexIn(
+  storage: LibraryStorage,
+  { folderId, order }: Omit<ListingQuery, 'filter'>,
+  id: string,
+): Promise<number | undefined> {
+  const column = SORT_COLUMNS[order.field];
+  const earlier = `(SELECT count(*) FROM documents WHERE parent_id = sought.parent_id
+    AND (${column}, rowid) ${order.descending ? '>' : '<'} (sought.${column}, sought.rowid))`;
+  const [index] = await storage.read((database) =>
+    readAll<number>(database, earlier, 'documents AS sought WHERE id = ? AND parent_id = ?', [id, folderId]),
+  );
+  return index;
 }

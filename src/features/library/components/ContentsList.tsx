@@ -70,7 +70,7 @@ export function ContentsList({ listing, onFirstIndexChange }: ContentsListProps)
     scrollBy: (distance) => list.current?.scrollBy(distance) ?? false,
   });
 
-  useArrival(listing.query, (index) => list.current?.reveal(index));
+  useArrival(listing, (index) => list.current?.reveal(index));
 
   const press = (item: Item, anchor: View | null): void => {
     if (useSelection.getState().isSelecting) toggleSelected(item);

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,7 +31,7 @@ export function ContentsPane({ width }: { width: number }): ReactElement {
     () => ({ folderId, filter, order: folderId === TRASH_ID ? LAST_DELETED_FIRST : sortOrder }),
     [folderId, filter, sortOrder],
   );
-  const { listing, problem, onFirstIndexChange } = useListing(query);
+  const { listing, problem, onFirstIndexChange } = useListing(query, !useIsFocused());
 
   return (
     <View style={styles.fill}>

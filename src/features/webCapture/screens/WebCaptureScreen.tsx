@@ -40,18 +40,18 @@ function confirmPlainPage(): Promise<string | undefined> {
   });
 }
 
-/** Whether a document was made. */
-async function save(visit: PageVisit, folderId: string, paper: Size): Promise<boolean> {
-  if (!isSecure(visit.state.getState().address) && !(await confirmPlainPage())) return false;
+/** The id of the new document, if one was made. */
+async function save(visit: PageVisit, folderId: string, paper: Size): Promise<string | undefined> {
+  if (!isSecure(visit.state.getState().address) && !(await confirmPlainPage())) return undefined;
   try {
-    const { name } = await withProgress('Saving as PDF', (task) =>
+    const { id, name } = await withProgress('Saving as PDF', (task) =>
       savePage(getLibrary(), folderId, visit, paper, task),
     );
     showToast({ message: `Saved "${name}"` });
-    return true;
+    return id;
   } catch (error) {
     showError(error);
-    return false;
+    return undefined;
   }
 }
 
@@ -77,7 +77,8 @@ export function WebCaptureScreen({ navigation, route }: ScreenProps<'WebCapture'
   async function saveAndLeave(): Promise<void> {
     const { width, height } = PAPER_SIZES[paperName];
     const paper = isLandscape ? { width: height, height: width } : { width, height };
-    if (await save(visit, route.params.folderId, paper)) navigation.popTo('Library');
+    const newDocumentId = await save(visit, route.params.folderId, paper);
+    if (newDocumentId) navigation.popTo('Library', { newDocumentId });
   }
 
   return (
