@@ -7,7 +7,7 @@ import { Label } from '@/components/Label';
 import { useHighlights } from '@/components/list/highlights';
 import { showMenu } from '@/components/overlay/Menu';
 import { RADIUS, TOUCH_TARGET, useTheme } from '@/components/theme';
-import { useTree } from '@/components/useTree';
+import { useTreeFact } from '@/components/useTree';
 import { type Folder, ROOT_ID } from '@/domain/items';
 
 import { useDropZone } from '../drag/dropZones';
@@ -17,7 +17,8 @@ import { openFolder, useCurrentFolderId } from '../store/place';
 /** The path to the current folder. Beyond `maxParts`, the middle goes into a menu. */
 export function Breadcrumb({ maxParts }: { maxParts: number }): ReactElement {
   const theme = useTheme();
-  const path = useTree().pathTo(useCurrentFolderId());
+  const currentId = useCurrentFolderId();
+  const path = useTreeFact((tree) => tree.pathTo(currentId));
   const hidden = path.length > maxParts ? path.slice(1, 1 - maxParts) : [];
   const shown = path.filter((folder) => !hidden.includes(folder));
   const separator = <Icon name="chevron-right" color={theme.secondaryText} size={16} />;

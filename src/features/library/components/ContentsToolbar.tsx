@@ -7,7 +7,7 @@ import { FilterField } from '@/components/FilterField';
 import type { IconName } from '@/components/Icon';
 import { showMenu } from '@/components/overlay/Menu';
 import { useLayout } from '@/components/useLayout';
-import { useTree } from '@/components/useTree';
+import { useTreeFact } from '@/components/useTree';
 import { TRASH_ID } from '@/domain/items';
 import { SORT_FIELDS, type SortField, type SortOrder } from '@/domain/sorting';
 import { countTrashEntries } from '@/domain/trash';
@@ -92,7 +92,7 @@ function LibraryFilter(): ReactElement {
 }
 
 function ClearTrashButton(): ReactElement {
-  const isEmpty = countTrashEntries(useTree()) === 0;
+  const isEmpty = useTreeFact(countTrashEntries) === 0;
   const clear = (): void => {
     endSelecting();
     void clearTrash();

@@ -8,7 +8,7 @@ import { Label } from '@/components/Label';
 import type { ListHandle } from '@/components/list/VirtualList';
 import type { Point } from '@/components/measure';
 import { RADIUS, SHADOW, themedStyles, useTheme } from '@/components/theme';
-import { useTree } from '@/components/useTree';
+import { useTree, useTreeFact } from '@/components/useTree';
 import { countOf, formatNumber } from '@/domain/format';
 import { type Folder, TRASH_ID } from '@/domain/items';
 import { countTrashEntries } from '@/domain/trash';
@@ -95,7 +95,7 @@ function TrashButton(): ReactElement {
   const highlights = useHighlights();
   const theme = useTheme();
   const view = useRef<View>(null);
-  const entries = countTrashEntries(useTree());
+  const entries = useTreeFact(countTrashEntries);
   const isCurrent = useCurrentFolderId() === TRASH_ID;
   const light = lightOf(useDropTarget('trash'), TRASH_ID);
   useDropZone('trash', view, { folderAt: () => TRASH_ID });

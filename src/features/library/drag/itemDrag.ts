@@ -60,6 +60,20 @@ function reset(): void {
   useItemDrag.setState(useItemDrag.getInitialState());
 }
 
+/** The rows stay dimmed and lit until the move shows, so that each is drawn again once and not twice. */
+async function land(items: readonly ItemRef[], folderId: string): Promise<void> {
+  const { carriedIds } = useItemDrag.getState();
+  const settle = (): void => {
+    // Another drag may have begun meanwhile.
+    if (useItemDrag.getState().carriedIds === carriedIds) reset();
+  };
+  useItemDrag.setState({ lifted: null });
+  const stopWatching = getLibrary().state.subscribe(settle);
+  await moveItems(items, folderId);
+  stopWatching();
+  settle();
+}
+
 function drop(items: readonly ItemRef[], target: DropTarget | null): void {
   if (target?.verdict.outcome === 'refused') {
     useItemDrag.setState({ isRejected: true });
@@ -67,8 +81,8 @@ function drop(items: readonly ItemRef[], target: DropTarget | null): void {
     shakeTimer = setTimeout(reset, SHAKE_MS);
     return;
   }
-  reset();
-  if (target?.verdict.outcome === 'allowed') void moveItems(items, target.folderId);
+  if (target?.verdict.outcome === 'allowed') void land(items, target.folderId);
+  else reset();
 }
 
 /** A folder of the contents pane opens in the tree, because the person stays where they are during a drag. */

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { useTree } from '@/components/useTree';
+import { useTree, useTreeFact } from '@/components/useTree';
 import type { FolderTree } from '@/domain/folderTree';
 import { ROOT_ID, TRASH_ID } from '@/domain/items';
 import { getLibrary } from '@/services/library';
@@ -35,10 +35,8 @@ export function currentFolderId(): string {
 }
 
 export function useCurrentFolderId(): string {
-  return shownFolderId(
-    useTree(),
-    useLibraryView((view) => view.currentFolderId),
-  );
+  const rememberedId = useLibraryView((view) => view.currentFolderId);
+  return useTreeFact((tree) => shownFolderId(tree, rememberedId));
 }
 
 /** The folders that the person opened, and those that it takes to show the current one. */
