@@ -22,6 +22,8 @@ export interface PlanPage {
   source: PageSource | { blank: PageGeometry };
   /** Added to the source's own rotation. */
   rotation: Rotation;
+  /** The other document of the library that it was inserted from. */
+  origin?: { name: string; pageCount: number };
 }
 
 export interface Bookmark {

@@ -6,7 +6,7 @@ import { viewSize, withLongSide } from '@/domain/pageGeometry';
 import { drawPage, geometryOf } from './drawing';
 import { serve } from './host';
 import { briefly, closeFile, keptOpen } from './openFiles';
-import { runJob } from './runJob';
+import { forgetFile, readAhead, runAfterReading } from './readAhead';
 import { scheduled } from './scheduler';
 import { cutOutInk } from './signature';
 import { textRunsOf } from './text';
@@ -41,8 +41,12 @@ serve({
     picture ? [] : keptOpen(path).usePage(pageIndex, textRunsOf),
   ),
   cutOutInk: scheduled(cutOutInk),
-  close: async ({ path }) => closeFile(path),
-  runJob: ({ jobId, ...request }, { signal }) => runJob(request, signal, jobId),
+  readAhead,
+  async close({ path }) {
+    closeFile(path);
+    forgetFile(path);
+  },
+  runJob: ({ jobId, ...request }, { signal }) => runAfterReading(request, signal, jobId),
   ...textEditHandlers,
 });
 prepareWriter();

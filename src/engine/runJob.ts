@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import 'core-js/actual/typed-array/to-base64';
 
 import { Cancelled, Refusal } from '@/domain/errors';
 import { stopIfCancelled } from '@/domain/task';
@@ -21,7 +21,7 @@ async function writeOut(jobId: number, path: string, bytes: Uint8Array, signal: 
   let lastWrite = Promise.resolve();
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     const end = offset + CHUNK_BYTES;
-    const chunk = fromByteArray(bytes.subarray(offset, end));
+    const chunk = bytes.subarray(offset, end).toBase64();
     const write = host.call('write', { jobId, path, chunk, isLast: end >= bytes.length }, { signal });
     write.catch(() => undefined);
     await lastWrite;
@@ -92,6 +92,7 @@ export async function runJob(request: JobRequest, signal: AbortSignal, jobId = O
   try {
     const output = await promise;
     hasSucceeded = true;
+    if (request.name === 'prepareFile') writer.preparedPath = request.input.path;
     return output;
   } finally {
     clearInterval(heartbeat);

@@ -8,7 +8,7 @@ import { judgeRemoval } from './compareRuns';
 import { keptOpen } from './openFiles';
 import { openBytes } from './openPdf';
 import type { Handlers, JobOutput, TextEditCalls } from './protocol';
-import { runJob } from './runJob';
+import { runAfterReading } from './readAhead';
 import { textRunsOf } from './text';
 
 /** The side, in pixels, of the picture in which annotations over a run are examined. */
@@ -69,7 +69,7 @@ export const textEditHandlers: Handlers<TextEditCalls> = {
   checkTextEdit: async (input, { signal }) => {
     const { path, pageIndex } = input.page;
     const [{ check, trial }, before] = await Promise.all([
-      runJob({ name: 'tryTextEdit', input }, signal) as Promise<JobOutput<'tryTextEdit'>>,
+      runAfterReading({ name: 'tryTextEdit', input }, signal) as Promise<JobOutput<'tryTextEdit'>>,
       keptOpen(path).usePage(pageIndex, textRunsOf),
     ]);
     const loading = openBytes(trial);

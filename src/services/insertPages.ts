@@ -58,7 +58,8 @@ export async function insertablePagesOf(session: EditSession, item: LibraryDocum
   const reason = readOnlyReason(item);
   if (reason !== null) throw refusalAbout(item.name, reason);
   await requireStoredFile(session.library, item);
-  const pages = newPagesOf(item.filePath, item.pageCount ?? 1);
+  const origin = { name: item.name, pageCount: item.pageCount ?? 1 };
+  const pages = newPagesOf(item.filePath, origin.pageCount).map((page) => ({ ...page, origin }));
   await requireRoomFor(session, pages);
   return pages;
 }

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
+import { pagesOf } from '@/domain/editPlan';
 import { Cancelled, Refusal } from '@/domain/errors';
 
 import { startEngine } from '../support/enginePage';
@@ -43,4 +44,29 @@ test("the writer's worker moves large files whole, and works on after a refusal 
   expect(files.third.length).toBeGreaterThan(3_000_000);
   expect(damageOf(files.third)).toBe(0);
   expect([files.refused, files.cancelled]).toEqual([undefined, undefined]);
+});
+
+test('a file that is read ahead is read once for all jobs, until it is closed', async ({ page }) => {
+  const lease = await makePdf(3);
+  let reads = 0;
+  const files = {
+    lease: Object.assign(Buffer.from(lease), { toString: (...range) => (reads++, lease.toString(...range)) }),
+  };
+  const engine = await startEngine(page, files);
+  const main = { path: 'lease', pageCount: 3 };
+  const save = async (outputPath, pages) => {
+    const input = { plan: { main, pages, annotations: [] }, outputPath };
+    await engine.call('runJob', { name: 'compose', input, jobId: 1 });
+    return pageTexts(files[outputPath]).length;
+  };
+
+  // The first job arrives while the file is still being read.
+  const [, pageCount] = await Promise.all([
+    engine.call('readAhead', main),
+    save('short', pagesOf(main).slice(1)),
+  ]);
+  await engine.call('readAhead', main);
+  expect([pageCount, await save('whole', pagesOf(main)), reads]).toEqual([2, 3, 1]);
+  await engine.call('close', main);
+  expect([await save('again', pagesOf(main)), reads]).toEqual([3, 2]);
 });

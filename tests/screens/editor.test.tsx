@@ -13,6 +13,7 @@ jest.mock('@/services/engine', () => ({
   measurePage: async () => ({ box: { x: 0, y: 0, width: 576, height: 800 }, rotation: 0, userUnit: 1 }),
   renderPage: async () => 'data:,',
   extractText: async () => [],
+  readAhead: async () => {},
   runJob: async () => Promise.reject(new Error('The PDF engine stopped')),
 }));
 

@@ -23,6 +23,7 @@ jest.mock('@/services/engine', () => ({
   inspectPdf: async () => ({ pageCount: 4 }),
   runJob: jest.fn(),
   closePdf() {},
+  readAhead: async () => {},
 }));
 
 let storage;

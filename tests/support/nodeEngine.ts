@@ -38,6 +38,7 @@ export async function performJob(name, input, inputs) {
 export const nodeEngine = {
   files: undefined,
   closePdf() {},
+  readAhead: (file) => nodeEngine.runJob('prepareFile', file, [], { report() {} }),
   async inspectPdf(path) {
     const directory = mkdtempSync(join(tmpdir(), 'inspect-'));
     try {

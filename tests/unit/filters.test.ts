@@ -15,6 +15,7 @@ jest.mock('@/services/engine', () => ({
   measurePage: jest.fn(),
   renderPageAsJpeg: jest.fn(),
   closePdf() {},
+  readAhead: async () => {},
 }));
 jest.mock('@/platform/skia', () => ({ loadSkia: jest.fn() }));
 

@@ -8,6 +8,7 @@ import { insertablePagesOf, insertAt, insertLibraryImage, insertPickedImages } f
 import { heicOutline, quadrantPng, sourceOf } from '../support/imageFixtures';
 import { nodeEngine } from '../support/nodeEngine';
 import { addWordsPdf, shapesIn, wordsIn } from '../support/pageOrder';
+import { rawPdf, threePages } from '../support/rawPdf';
 import { quietTask, TestLibrary } from '../support/testLibrary';
 
 jest.mock('@/services/engine', () => jest.requireActual('../support/nodeEngine').nodeEngine);
@@ -92,4 +93,14 @@ test('inserted pages can still be saved after their source is deleted for good',
   expect(wordsIn(await saved())).toEqual(['B2', 'A1', 'A2']);
   await session.close();
   expect(home.documentFiles()).toHaveLength(1);
+});
+
+test.each([
+  ['a damaged font', { font: '<< /Type /Font ) >>' }],
+  ['fewer pages than the viewer shows', { pages: '<< /Type /Pages /Count 3 /Kids [@p1 @p3] >>' }],
+])('an inserted file with %s is named when Save refuses it', async (_, objects) => {
+  const other = await home.document('b.pdf', new Uint8Array(rawPdf(threePages(objects))));
+  const [page] = await insertablePagesOf(session, { ...other, pageCount: 3 });
+  await insertAt(session, 0, [page], quietTask());
+  await expect(saved()).rejects.toThrow('"b.pdf": Part of the file is damaged');
 });

@@ -1,4 +1,4 @@
-import type { PageSource } from '@/domain/editPlan';
+import type { EditPlan, PageSource } from '@/domain/editPlan';
 import type { PageGeometry, Rect, Rotation, Size } from '@/domain/pageGeometry';
 import type { TextLine, TextRun } from '@/domain/textRuns';
 
@@ -33,6 +33,8 @@ export type EngineCalls = TextEditCalls & {
   extractText(input: PageSource): TextRun[];
   /** Gives the ink of an upright JPEG or PNG as a transparent PNG, cropped to it. */
   cutOutInk(input: { image: string }): Size & { png: string };
+  /** Has the writer read and parse the file before a job needs it, until `close`. */
+  readAhead(input: EditPlan['main']): void;
   close(input: { path: string }): void;
   /** Runs one of the `WriterJobs`. Its calls to the app carry `jobId`. */
   runJob(input: JobRequest & { jobId: number }): unknown;

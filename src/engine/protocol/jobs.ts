@@ -16,6 +16,8 @@ export type WriterJobs = ImageJobs &
   ResizeJobs &
   TextEditJobs & {
     compose(input: ComposeRequest): void;
+    /** The worker keeps the parsed file for later jobs. Refuses a file that `compose` would refuse to open. */
+    prepareFile(input: EditPlan['main']): void;
     /** Gives the page count of each source. A Refusal about one source uses its name. */
     merge(input: { sources: readonly { path: string; name: string }[]; outputPath: string }): number[];
   };

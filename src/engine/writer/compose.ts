@@ -1,7 +1,13 @@
 import type { ComposeRequest } from '../protocol';
-import { assemble, serialize } from './assembly';
+import { assemble, openCounted, prepare, serialize } from './assembly';
 import { flatten } from './flattening';
-import type { JobIo } from './io';
+import type { JobIo, Jobs } from './io';
+
+export const prepareFile: Jobs<'prepareFile'>['prepareFile'] = async (file, io) => {
+  await prepare(file.path, io);
+  // A rehearsal, after which the objects that a save leaves alone are already compressed.
+  await serialize(await openCounted(file, io));
+};
 
 export async function compose({ plan, outputPath, basePath }: ComposeRequest, io: JobIo): Promise<void> {
   const { pdf, pages } = await assemble(plan, io);

@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
+
 import { ask } from '@/components/overlay/Dialog';
 import { withProgress } from '@/components/overlay/progress';
 import { hideToast, showError, showToast } from '@/components/overlay/Toast';
-import { getEditSession } from '@/services/editing';
+import { getEditSession, useEditState } from '@/services/editing';
 
 /** Resolves with whether the document was saved. If it was not, the reason shows and the work stays on screen. */
 export async function saveDocument(): Promise<boolean> {
@@ -27,4 +29,13 @@ export async function mayLeave(): Promise<boolean> {
     ],
   });
   return answer === 'Save' ? saveDocument() : answer === 'Discard';
+}
+
+/** Says at the first change, and not only at Save, that the file cannot be rewritten. */
+export function useEarlyRefusal(): void {
+  const refusal = useEditState((state) => state.writerRefusal);
+  useEffect(() => {
+    if (refusal === undefined) return;
+    showToast({ message: "Changes to this PDF can't be saved", details: [refusal], isError: true });
+  }, [refusal]);
 }

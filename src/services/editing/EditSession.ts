@@ -7,7 +7,7 @@ import type { DocumentFile, LibraryDocument } from '@/domain/items';
 import { readOnlyReason } from '@/domain/pdfLimits';
 import type { Task } from '@/domain/task';
 
-import { closePdf } from '../engine';
+import { closePdf, readAhead } from '../engine';
 import type { Library } from '../library';
 import { replacePageRecords } from '../library/pageRecords';
 import { readItem } from '../library/reads';
@@ -17,6 +17,8 @@ export interface SessionState extends EditHistory {
   /** The document's record, as last saved. */
   item: LibraryDocument;
   savedPlan: EditPlan;
+  /** Why the writer will not take the file, once that is known. */
+  writerRefusal?: string;
 }
 
 export function hasUnsavedChanges({ plan, savedPlan }: SessionState): boolean {
@@ -72,8 +74,17 @@ export class EditSession {
   /** One step for Undo. `change` may throw a Refusal, or return the plan that it was given to do nothing. */
   apply(change: (plan: EditPlan) => EditPlan): void {
     const plan = this.allowed(change(this.plan));
-    this.holdFilesOf(plan);
-    this.state.setState((state) => afterEdit(state, plan));
+    const isRedrawn = !looksTheSame(plan, this.plan);
+    this.step(plan);
+    if (isRedrawn) this.expectWriting();
+  }
+
+  /** Lets the writer read the file while the person works. Any other failure than a refusal is left for Save. */
+  expectWriting(): void {
+    if (this.state.getState().writerRefusal !== undefined) return;
+    readAhead(this.plan.main).catch((error: unknown) => {
+      if (error instanceof Refusal) this.state.setState({ writerRefusal: error.message });
+    });
   }
 
   undo(): void {
@@ -85,19 +96,27 @@ export class EditSession {
   }
 
   /** Another plan than the current one becomes a step for Undo, but only once it has been saved. */
-  save(task: Task, other?: EditPlan): Promise<void> {
+  async save(task: Task, other?: EditPlan): Promise<void> {
     const saving = this.lastSave.then(async () => {
       const plan = this.allowed(other ?? this.plan);
       const { savedPlan } = this.state.getState();
-      if (plan === savedPlan) return;
-      const item = await (looksTheSame(plan, savedPlan)
+      if (plan === savedPlan) return [];
+      const { item, oldPaths } = await (looksTheSame(plan, savedPlan)
         ? this.record(plan)
         : writePlan(this.library, plan, task, (file) => this.record(plan, file)));
-      if (other) this.apply(() => other);
+      if (other) this.step(other);
       this.state.setState({ item, savedPlan: plan });
+      return oldPaths;
     });
-    this.lastSave = saving.catch(() => undefined);
-    return saving;
+    // The person need not wait for this. The old files are marked loose, so the next start would delete them too.
+    this.lastSave = saving.then(
+      async (oldPaths) => {
+        await this.library.deleteLooseFiles(oldPaths);
+        await this.library.emptyLog();
+      },
+      () => undefined,
+    );
+    await saving;
   }
 
   /** Saves a plan as a new document beside this one, under a free name. This one stays as it is. */
@@ -120,6 +139,11 @@ export class EditSession {
     await this.releaseFiles();
   }
 
+  private step(plan: EditPlan): void {
+    this.holdFilesOf(plan);
+    this.state.setState((state) => afterEdit(state, plan));
+  }
+
   private allowed(plan: EditPlan): EditPlan {
     if (this.readOnlyReason !== null && !looksTheSame(plan, this.plan))
       throw new Refusal(this.readOnlyReason);
@@ -131,25 +155,26 @@ export class EditSession {
   }
 
   /** The one transaction that makes a save count. */
-  private async record(plan: EditPlan, file?: DocumentFile): Promise<LibraryDocument> {
+  private async record(
+    plan: EditPlan,
+    file?: DocumentFile,
+  ): Promise<{ item: LibraryDocument; oldPaths: string[] }> {
     const { library } = this;
-    const { saved, oldPaths } = await library.change(async (transaction) => {
+    const recorded = await library.change(async (transaction) => {
       const before = (await readItem(
         transaction.database,
         library.tree,
         this.state.getState().item,
       )) as LibraryDocument;
       const oldImages = await replacePageRecords(transaction, before.id, recordsOf(plan));
-      if (!file) return { saved: before, oldPaths: oldImages };
+      if (!file) return { item: before, oldPaths: oldImages };
       const oldFiles = await transaction.replaceFiles(before, file);
       return {
-        saved: { ...before, ...file, updatedAt: transaction.now },
+        item: { ...before, ...file, updatedAt: transaction.now },
         oldPaths: [...oldImages, ...oldFiles],
       };
     });
     this.holdFilesOf(plan);
-    await library.deleteLooseFiles(oldPaths);
-    await library.emptyLog();
-    return saved;
+    return recorded;
   }
 }

@@ -49,12 +49,18 @@ export async function writePlan<Result>(
 
   return library.withNewFiles(paths, (await inputBytesOf(library, plan)) * paths.length, async () => {
     const isCopy = hasMainPages(plan);
-    if (isCopy) await files.copy(plan.main.path, basePath ?? filePath);
-    if (basePath || !isCopy) {
+    const compose = async (): Promise<void> => {
       const composedBase = isCopy ? undefined : (basePath ?? undefined);
       await runJob('compose', { plan, outputPath: filePath, basePath: composedBase }, paths, task);
       await Promise.all((isCopy ? [filePath] : paths).map((path) => requirePageCount(path, pageCount)));
-    }
+    };
+    const writings = [
+      isCopy && files.copy(plan.main.path, basePath ?? filePath),
+      (basePath || !isCopy) && compose(),
+    ];
+    // When one fails, the other must have stopped before their files are deleted.
+    await Promise.allSettled(writings);
+    await Promise.all(writings);
     const sizeBytes = await files.sizeOf(filePath);
     if (!sizeBytes) throw new Error('The file was not written');
     stopIfCancelled(task.signal);

@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
 import { create } from 'zustand';
 
-import type { PageSource } from '@/domain/editPlan';
+import type { EditPlan, PageSource } from '@/domain/editPlan';
 import type { PageGeometry, Size } from '@/domain/pageGeometry';
 import type { Task } from '@/domain/task';
 import type { TextRun } from '@/domain/textRuns';
@@ -100,7 +100,12 @@ export function runJob<Name extends JobName>(
   ) as Promise<JobOutput<Name>>;
 }
 
-/** Frees what the calls on a file's pages have kept. An engine that dies meanwhile has freed it too. */
+/** Makes later jobs on the file quicker, until `closePdf`. Throws a Refusal when they could not open it. */
+export function readAhead(file: EditPlan['main']): Promise<void> {
+  return engine().call('readAhead', file);
+}
+
+/** Frees what the calls on a file have kept. An engine that dies meanwhile has freed it too. */
 export function closePdf(path: string): void {
   useEngine
     .getState()

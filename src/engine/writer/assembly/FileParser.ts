@@ -1,16 +1,8 @@
-import {
-  type PDFContext,
-  type PDFDict,
-  PDFName,
-  type PDFObject,
-  PDFParser,
-  PDFRef,
-  PDFStream,
-} from 'pdf-lib';
+import { type PDFContext, PDFDict, PDFName, type PDFObject, PDFParser, PDFRef, PDFStream } from 'pdf-lib';
 
 import { readCrossReferences, textAt } from './crossReferences';
 import { hasName } from './objects';
-import { parseOnDemand, unpack } from './packedObjects';
+import { PackedObject, parseOnDemand, unpack } from './packedObjects';
 
 /** One version of an object, and where it ends in the file, or the object stream that holds it does. */
 interface Version {
@@ -56,7 +48,7 @@ function integerObjects(file: Uint8Array): Map<PDFRef, number[]> {
 
 /** pdf-lib's parser, without its faults in reading stream ends, trailers and objects with several versions. */
 export class FileParser extends PDFParser {
-  private lastDict?: PDFDict;
+  private lastDict?: { dict: PDFDict; start: number; end: number };
   private integers?: Map<PDFRef, number[]>;
 
   constructor(private readonly file: Uint8Array) {
@@ -72,7 +64,8 @@ export class FileParser extends PDFParser {
     const assign = context.assign.bind(context);
     const firstVersions: Version[] = [];
     const rivals = new Map<number, Version[]>();
-    context.assign = (ref, object) => {
+    context.assign = (ref, parsed) => {
+      const object = this.compacted(parsed);
       const version = { ref, object, end: this.bytes.offset() };
       const first = (firstVersions[ref.objectNumber] ??= version);
       if (first !== version)
@@ -109,13 +102,24 @@ export class FileParser extends PDFParser {
   }
 
   protected override parseDict(): PDFDict {
-    return (this.lastDict = super.parseDict());
+    const start = this.bytes.offset();
+    const dict = super.parseDict();
+    this.lastDict = { dict, start, end: this.bytes.offset() };
+    return dict;
+  }
+
+  /** A dictionary that has proved readable is kept as its bytes, which take less memory and are quicker to write. */
+  private compacted(object: PDFObject): PDFObject {
+    const last = this.lastDict;
+    // The catalog and the page tree have classes of their own, and are always needed.
+    const isPlain = last?.dict === object && object.constructor === PDFDict;
+    return isPlain ? new PackedObject(this.file, last.start, last.end) : object;
   }
 
   /** For a /Length that is indirect or wrong. pdf-lib's own search is slow, and the word "stream" misleads it. */
   protected override findEndOfStreamFallback(): number {
     const start = this.bytes.offset();
-    const length = this.lastDict?.get(PDFName.Length);
+    const length = this.lastDict?.dict.get(PDFName.Length);
     const stated = length instanceof PDFRef ? (this.integers ??= integerObjects(this.file)).get(length) : [];
     for (const end of (stated ?? []).map((size) => start + size)) {
       const keyword = /^\s*endstream/.exec(textAt(this.file, end, NEARBY));

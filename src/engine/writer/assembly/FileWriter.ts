@@ -3,6 +3,7 @@ import {
   PDFCrossRefStream,
   PDFHeader,
   PDFName,
+  type PDFObject,
   PDFObjectStream,
   PDFRawStream,
   type PDFRef,
@@ -13,10 +14,10 @@ import {
 
 import { deflate } from '../images/zlib';
 import { put } from './objects';
-import { type Numbered, usedObjects } from './packedObjects';
+import { type Numbered, PackedObject, usedObjects } from './packedObjects';
 
 /** Larger groups compress better, but a reader must unpack a whole group to get at one object. */
-const OBJECTS_PER_STREAM = 400;
+const NUMBERS_PER_GROUP = 400;
 /** The empty line after the header. */
 const HEADER_GAP = 2;
 
@@ -24,6 +25,26 @@ async function compressed(stream: PDFStream): Promise<PDFRawStream> {
   stream.updateDict();
   put(stream.dict, 'Filter', PDFName.FlateDecode);
   return PDFRawStream.of(stream.dict, await deflate(stream.getContents()));
+}
+
+/** By its first member, each group of packed objects that has been compressed. They never change. */
+const remembered = new WeakMap<PDFObject, { members: Numbered[]; stream: PDFRawStream }>();
+
+function areTheSame(one: Numbered[], other: Numbered[]): boolean {
+  return (
+    one.length === other.length &&
+    one.every(([ref, object], index) => ref === other[index]![0] && object === other[index]![1])
+  );
+}
+
+/** Compressing is most of the writing, so a group that has exactly the members that it had is not compressed again. */
+async function objectStreamOf(context: PDFContext, members: Numbered[]): Promise<PDFRawStream> {
+  const first = members[0]![1];
+  const earlier = remembered.get(first);
+  if (earlier && areTheSame(earlier.members, members)) return earlier.stream;
+  const stream = await compressed(PDFObjectStream.withContextAndObjects(context, members, false));
+  if (first instanceof PackedObject) remembered.set(first, { members, stream });
+  return stream;
 }
 
 /** Lays a file out as PDFStreamWriter does, but leaves out unused objects, and uses the platform's faster zlib. */
@@ -46,20 +67,21 @@ export class FileWriter extends PDFWriter {
       size += this.computeIndirectObjectSize(numbered);
     };
 
-    const groups: { ref: PDFRef; members: Numbered[] }[] = [];
+    // Objects are grouped by number, and packed ones apart, so that a change leaves the other groups as they were.
+    const groups = new Map<number, { ref: PDFRef; members: Numbered[] }>();
     for (const numbered of Object.values(usedObjects(context))) {
       const [ref, object] = numbered;
       if (object instanceof PDFStream || ref.generationNumber !== 0) {
         place(numbered);
         continue;
       }
-      if ((groups.at(-1)?.members.length ?? OBJECTS_PER_STREAM) === OBJECTS_PER_STREAM)
-        groups.push({ ref: context.nextRef(), members: [] });
-      const group = groups.at(-1)!;
+      const key =
+        2 * Math.floor(ref.objectNumber / NUMBERS_PER_GROUP) + Number(object instanceof PackedObject);
+      if (!groups.has(key)) groups.set(key, { ref: context.nextRef(), members: [] });
+      const group = groups.get(key)!;
       table.addCompressedEntry(ref, group.ref, group.members.push(numbered) - 1);
     }
-    for (const { ref, members } of groups)
-      place([ref, await compressed(PDFObjectStream.withContextAndObjects(context, members, false))]);
+    for (const { ref, members } of groups.values()) place([ref, await objectStreamOf(context, members)]);
 
     const tableRef = context.nextRef();
     const trailer = PDFTrailer.forLastCrossRefSectionOffset(size);

@@ -1,11 +1,12 @@
 import type { PDFDocument, PDFPage, PDFRef } from 'pdf-lib';
 
 import { type EditPlan, hasMainPages, isStored, type PageSource } from '@/domain/editPlan';
+import { Refusal, refusalAbout } from '@/domain/errors';
 
 import { embedImage } from '../images/embedImage';
 import type { JobIo } from '../io';
 import { type Jump, pinJumps } from './destinations';
-import { parse } from './files';
+import { open } from './files';
 import { dropXfa } from './forms';
 import { importPages } from './importing';
 import { blankPage, duplicatePage, showPicture } from './newPages';
@@ -16,6 +17,13 @@ import { damagedFile } from './refusals';
 import { erase } from './removal';
 
 type PagePlan = Pick<EditPlan, 'main' | 'pages'>;
+
+/** The plan counts pages as PDF.js does. If pdf-lib saw others, the wrong ones would be changed. */
+export async function openCounted({ path, pageCount }: EditPlan['main'], io: JobIo): Promise<PDFDocument> {
+  const pdf = await open(path, io);
+  if (pageRefsOf(pdf).length !== pageCount) throw damagedFile();
+  return pdf;
+}
 
 /** Leaves the document with one page for each of `sources`, in their order. Gives the jumps that it had. */
 function keepPages(pdf: PDFDocument, sources: readonly PageSource[]): Jump[] {
@@ -40,12 +48,17 @@ async function arrange(pdf: PDFDocument, { main, pages }: PagePlan, io: JobIo): 
   const sourcesIn = (path: string): PageSource[] => stored.filter((source) => source.path === path);
   keepPages(pdf, sourcesIn(main.path));
   const refsByPath = new Map([[main.path, pageRefsOf(pdf).values()]]);
-  for (const { path } of stored) {
-    if (refsByPath.has(path)) continue;
-    const other = await parse(await io.read(path));
-    // Its tags stay behind, so they need no pruning.
-    drop(other.catalog, 'StructTreeRoot');
-    refsByPath.set(path, importPages(other, keepPages(other, sourcesIn(path)), pdf).pages.values());
+  for (const { source, origin } of pages) {
+    if (!isStored(source) || refsByPath.has(source.path)) continue;
+    const { path } = source;
+    try {
+      const other = await (origin ? openCounted({ path, pageCount: origin.pageCount }, io) : open(path, io));
+      // Its tags stay behind, so they need no pruning.
+      drop(other.catalog, 'StructTreeRoot');
+      refsByPath.set(path, importPages(other, keepPages(other, sourcesIn(path)), pdf).pages.values());
+    } catch (error) {
+      throw origin && error instanceof Refusal ? refusalAbout(origin.name, error.message) : error;
+    }
   }
   setPages(
     pdf,
@@ -64,9 +77,7 @@ export async function assemble(
   plan: PagePlan,
   io: JobIo,
 ): Promise<{ pdf: PDFDocument; pages: Map<string, PDFPage> }> {
-  const pdf = await parse(await io.read(plan.main.path));
-  // The plan counts pages as PDF.js does. If pdf-lib sees others, the wrong ones would be changed.
-  if (pageRefsOf(pdf).length !== plan.main.pageCount) throw damagedFile();
+  const pdf = await openCounted(plan.main, io);
   const unturned = plan.pages.map((page) => ({ ...page, rotation: 0 as const }));
   if (!hasMainPages({ main: plan.main, pages: unturned })) await arrange(pdf, plan, io);
 

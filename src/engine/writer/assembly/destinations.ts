@@ -37,12 +37,13 @@ export function pinJumps(pdf: PDFDocument): Jump[] {
     jumps.push({ holder, key, destination });
   };
   if (valueAt(pdf.catalog, 'OpenAction') instanceof PDFArray) add(pdf.catalog, 'OpenAction');
-  // Structure tags hold no jumps, and are often most of the file.
+  // Structure tags hold no jumps, and are often most of the file. Outline entries may lead to them too.
   const roots = pdf.catalog
     .entries()
     .flatMap(([key, value]) => (key === PDFName.of('StructTreeRoot') ? [] : value));
   walk(pdf.context, roots, (holder) => {
     if (!(holder instanceof PDFDict)) return;
+    if (hasName(holder, 'Type', 'StructElem')) return 'skip';
     if (hasName(holder, 'S', 'GoTo')) add(holder, 'D');
     else if (holder.has(PDFName.of('Dest')) && (valueAt(holder, 'Rect') || valueAt(holder, 'Title')))
       add(holder, 'Dest');

@@ -5,9 +5,10 @@ import { arrayAsString, PDFCatalog, type PDFContext, PDFDict, PDFDocument, PDFNu
 import { Refusal } from '@/domain/errors';
 import { REMOVE_PASSWORD } from '@/domain/pdfLimits';
 
+import type { JobIo } from '../io';
 import { FileParser } from './FileParser';
 import { FileWriter } from './FileWriter';
-import { invalidObjects, usedObjects } from './packedObjects';
+import { copyOfContext, invalidObjects, usedObjects } from './packedObjects';
 import { flattenPageTree } from './pageTree';
 import { damagedFile } from './refusals';
 
@@ -22,6 +23,11 @@ function requireWhole(context: PDFContext): void {
   }
 }
 
+/** `load` takes no parser, so this does what it does next: encryption is settled, and metadata stays as it is. */
+function documentOf(context: PDFContext): PDFDocument {
+  return Reflect.construct(PDFDocument, [context, true, false]);
+}
+
 /** The document has a flat page tree, and pages that share no array or annotation. They may share Resources. */
 export async function parse(bytes: Uint8Array): Promise<PDFDocument> {
   const context = await new FileParser(bytes).parseDocument().catch(() => {
@@ -33,10 +39,26 @@ export async function parse(bytes: Uint8Array): Promise<PDFDocument> {
   if (!(Root instanceof PDFRef && catalog instanceof PDFDict)) throw damagedFile();
   context.assign(Root, PDFCatalog.fromMapWithContext(catalog.asMap(), context));
   requireWhole(context);
-  // `load` takes no parser, so this does what it does next: encryption is settled, and metadata stays as it is.
-  const pdf: PDFDocument = Reflect.construct(PDFDocument, [context, true, false]);
+  const pdf = documentOf(context);
   flattenPageTree(pdf);
   return pdf;
+}
+
+/** The file that was read ahead. Jobs get copies, so it stays as it was parsed. */
+let prepared: { path: string; pdf: PDFDocument } | undefined;
+
+/** Parses the file now, so that later jobs of this worker need not. */
+export async function prepare(path: string, io: JobIo): Promise<void> {
+  if (prepared?.path === path) return;
+  prepared = undefined;
+  prepared = { path, pdf: await parse(await io.read(path)) };
+}
+
+/** A stored file as `parse` gives it, for the job to change. */
+export async function open(path: string, io: JobIo): Promise<PDFDocument> {
+  const pdf = prepared?.path === path ? prepared.pdf : await parse(await io.read(path));
+  // Also when nothing else has the original, so that a job meets the same document either way.
+  return documentOf(copyOfContext(pdf.context));
 }
 
 export function createPdf(): Promise<PDFDocument> {

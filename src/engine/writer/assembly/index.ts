@@ -1,3 +1,3 @@
-export { assemble } from './assemble';
+export { assemble, openCounted } from './assemble';
 export { Binder } from './Binder';
-export { createPdf, parse, serialize } from './files';
+export { createPdf, open, parse, prepare, serialize } from './files';

@@ -7,7 +7,6 @@ import {
   PDFName,
   PDFNumber,
   type PDFObject,
-  PDFPageLeaf,
   PDFRawStream,
   PDFRef,
   PDFStream,
@@ -110,12 +109,12 @@ export function addContentsTo(list: PDFObject[], object: PDFObject): void {
 
 /**
  * Gives every reference that can be reached from `roots`. On the way, `visit` sees each dictionary and array
- * before its contents are followed, so it may change them.
+ * before its contents are followed, so it may change them, or say that they are to be skipped.
  */
 export function walk(
   context: PDFContext,
   roots: readonly PDFObject[],
-  visit: (container: PDFDict | PDFArray) => void,
+  visit: (container: PDFDict | PDFArray) => 'skip' | void,
 ): Set<PDFRef> {
   const refs = new Set<PDFRef>();
   const waiting = [...roots];
@@ -126,7 +125,7 @@ export function walk(
       if (target) waiting.push(target);
       continue;
     }
-    if (item instanceof PDFDict || item instanceof PDFArray) visit(item);
+    if ((item instanceof PDFDict || item instanceof PDFArray) && visit(item) === 'skip') continue;
     addContentsTo(waiting, item);
   }
   return refs;
@@ -146,5 +145,6 @@ export function copyOf(
   if (!(object instanceof PDFDict)) return object;
   const entries = object.asMap();
   for (const [key, value] of entries) entries.set(key, copyOf(value, context, mapRef));
-  return (object instanceof PDFPageLeaf ? PDFPageLeaf : PDFDict).fromMapWithContext(entries, context);
+  // A page, a page tree and a catalog keep their class.
+  return (object.constructor as typeof PDFDict).fromMapWithContext(entries, context);
 }

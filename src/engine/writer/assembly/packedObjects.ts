@@ -1,14 +1,7 @@
-import {
-  type PDFContext,
-  PDFInvalidObject,
-  PDFObject,
-  PDFObjectParser,
-  PDFRef,
-  type PDFStream,
-} from 'pdf-lib';
+import { PDFContext, PDFInvalidObject, PDFObject, PDFObjectParser, PDFRef, type PDFStream } from 'pdf-lib';
 
 import { decoded } from '../content';
-import { addContentsTo, numberAt, rootsOf } from './objects';
+import { addContentsTo, copyOf, numberAt, rootsOf } from './objects';
 import { damagedFile } from './refusals';
 
 // Most objects of a long file are its tags, links and fonts, which a save never looks at. Parsing them only to
@@ -19,7 +12,7 @@ const [ZERO, NINE, SPACE, R] = [code('0'), code('9'), code(' '), code('R')];
 const [OPEN, CLOSE, ESCAPE, COMMENT] = [code('('), code(')'), code('\\'), code('%')];
 const [LINE_FEED, RETURN] = [code('\n'), code('\r')];
 
-/** An object from an object stream, as it was stored there. */
+/** An object as it was stored, in an object stream or in the file. */
 export class PackedObject extends PDFObject {
   constructor(
     private readonly data: Uint8Array,
@@ -99,6 +92,22 @@ export function parseOnDemand(context: PDFContext): void {
     if (object instanceof PackedObject) store.set(ref, (object = object.parse(context)));
     return object;
   };
+}
+
+/** A context that can be changed while `original` stays as it is. They share what is packed, and streams' data. */
+export function copyOfContext(original: PDFContext): PDFContext {
+  const context = PDFContext.create();
+  const copy = (object: PDFObject): PDFObject =>
+    object instanceof PackedObject ? object : copyOf(object, context, (ref) => ref);
+  context.header = original.header;
+  context.largestObjectNumber = original.largestObjectNumber;
+  context.trailerInfo = Object.fromEntries(
+    Object.entries(original.trailerInfo).map(([key, value]) => [key, value && copy(value)]),
+  );
+  const store = storeOf(context);
+  storeOf(original).forEach((object, ref) => store.set(ref, copy(object)));
+  parseOnDemand(context);
+  return context;
 }
 
 /** Readers need not accept a higher object number. */

@@ -1,7 +1,7 @@
 import type { PDFDocument, PDFPage } from 'pdf-lib';
 
 import type { TextEditJobs } from '../../protocol';
-import { parse, serialize } from '../assembly';
+import { open, serialize } from '../assembly';
 import { dictAt, dictsAt, drop, itemsAt, put } from '../assembly/objects';
 import { Typefaces } from '../flattening/Typefaces';
 import type { Jobs } from '../io';
@@ -33,7 +33,7 @@ function trialOf(pdf: PDFDocument, page: PDFPage): Promise<Uint8Array> {
 
 export const textEditJobs: Jobs<keyof TextEditJobs> = {
   tryTextEdit: async ({ page: { path, pageIndex }, replaced, text, earlier }, io) => {
-    const pdf = await parse(await io.read(path));
+    const pdf = await open(path, io);
     const page = pdf.getPage(pageIndex);
     const all = await new GlyphReader(io).glyphsOf(page.node);
     // A page that has become a picture keeps its edits, and they can be typed again.

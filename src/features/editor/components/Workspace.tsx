@@ -7,7 +7,7 @@ import { useLeavePrompt } from '@/components/useLeavePrompt';
 import { getEditSession, hasUnsavedChanges, useEditState } from '@/services/editing';
 
 import { WithSidePanel } from '../panel';
-import { mayLeave } from '../saving';
+import { mayLeave, useEarlyRefusal } from '../saving';
 import { followTool } from '../tools/followTool';
 import { resetTools, useTools } from '../tools/toolState';
 import { useEditorKeys } from '../useEditorKeys';
@@ -29,6 +29,7 @@ export function Workspace(): ReactElement {
   const pageIndex = Math.min(position?.pageIndex ?? 0, pages.length - 1);
   const sign = useSigning(canvas);
   useLeavePrompt(useEditState(hasUnsavedChanges), mayLeave);
+  useEarlyRefusal();
   useEditorKeys();
   useEffect(() => resetTools, []);
 

@@ -6,6 +6,7 @@ import { Refusal } from '@/domain/errors';
 import { textAt } from '@/domain/hitTesting';
 import { stopIfCancelled } from '@/domain/task';
 import type { TextRun } from '@/domain/textRuns';
+import { getEditSession } from '@/services/editing';
 import { checkTextEdit } from '@/services/engine';
 import { runsOf } from '@/services/pageText';
 
@@ -27,6 +28,7 @@ const NO_TEXT = 'This page has no text to edit. A scan or a filtered page is onl
 /** Asks for the text that replaces a run, or for other text for an edit that has already replaced one. */
 export function retype(page: PlanPage, target: TextRun | TextEdit): void {
   const [edit, replaced] = 'type' in target ? [target, target.replaced] : [undefined, target];
+  getEditSession().expectWriting();
   askForText({
     title: 'Edit text',
     label: 'Replacement text',
