@@ -1,4 +1,4 @@
-// Installs the dependencies when the lock file has changed, then builds the engine page.
+// Installs the dependencies when the lock file has changed, then builds the engine page into generated/.
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
@@ -11,4 +11,8 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== lockHash) {
   rmSync(STAMP, { force: true });
   writeFileSync(STAMP, lockHash);
 }
+// Skia's install script puts its native binaries in place, and npm can be set to skip such scripts.
+const SKIA = 'node_modules/@shopify/react-native-skia';
+if (!existsSync(`${SKIA}/libs/android`))
+  execSync(`node ${SKIA}/scripts/install-libs.js`, { stdio: 'inherit' });
 execSync('npm run --silent build:engine', { stdio: 'inherit' });
