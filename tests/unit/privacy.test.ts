@@ -49,6 +49,14 @@ test("Android's cloud backup, update checks and the WebView's reports are off", 
   });
 });
 
+test('a keyboard cover, a text size or a language neither restarts nor flips the screen on Android', () => {
+  const [application] = android.manifest.manifest.application;
+  expect(application.$['android:supportsRtl']).toBe('false');
+  expect(application.activity[0].$['android:configChanges'].split('|')).toEqual(
+    expect.arrayContaining(['orientation', 'screenSize', 'keyboard', 'navigation', 'fontScale', 'locale']),
+  );
+});
+
 test('iOS asks for no permission, and shares no folder', () => {
   const asking = /UsageDescription$|^UIFileSharingEnabled$|^UIBackgroundModes$|^LSSupportsOpening/;
   expect(Object.entries(ios.infoPlist).filter(([key, value]) => asking.test(key) && value)).toEqual([]);
