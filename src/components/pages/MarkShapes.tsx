@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
-import { G, Image, Path, Text } from 'react-native-svg';
+import { cloneElement, type ComponentType, memo, type ReactElement } from 'react';
+import { G, Image, Path, Text, TSpan, type TSpanProps } from 'react-native-svg';
 
 import type { Annotation } from '@/domain/annotations';
 import { type Mark, MARKER_OPACITY, marksOf, type PathMark } from '@/domain/marks';
@@ -43,6 +43,16 @@ function ImageShape({ mark }: { mark: Extract<Mark, { kind: 'image' }> }): React
   );
 }
 
+type SpanProps = TSpanProps & { textLength?: number };
+
+/** The tablets' native span can be given a length, but the library's own components never pass one on. */
+const SpanOfLength = class extends TSpan {
+  override render(): ReactElement {
+    const { textLength } = this.props as SpanProps;
+    return cloneElement(super.render(), { textLength, lengthAdjust: 'spacingAndGlyphs' });
+  }
+} as ComponentType<SpanProps>;
+
 function TextShape({ mark: { run, font, color } }: { mark: Extract<Mark, { kind: 'text' }> }): ReactElement {
   const [cos, sin] = [Math.cos(run.angle), Math.sin(run.angle)];
   return (
@@ -57,7 +67,7 @@ function TextShape({ mark: { run, font, color } }: { mark: Extract<Mark, { kind:
         lengthAdjust="spacingAndGlyphs"
       >
         {/* SVG collapses ordinary spaces. */}
-        {run.text.replaceAll(' ', '\u00A0')}
+        <SpanOfLength textLength={run.length}>{run.text.replaceAll(' ', '\u00A0')}</SpanOfLength>
       </Text>
     </G>
   );
