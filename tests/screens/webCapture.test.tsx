@@ -103,6 +103,16 @@ test('a redirect or a form that leads to http loads nothing without consent', as
   expect(plainOffer()).toBeVisible();
 });
 
+test('a link that the page held back is tried as https, and no other scheme can be asked for', async () => {
+  await show();
+  await page.emit('onMessage', { data: 'open:file:///secret' });
+  expect(page.loadedAddress()).toMatch(/^https:\/\/example\.com/);
+  await page.emit('onMessage', { data: 'open:http://other.example/a' });
+  expect(page.loadedAddress()).toBe('https://other.example/a');
+  await page.fail('refused');
+  expect(plainOffer()).toBeVisible();
+});
+
 test('each failure has its own message, and only an unreachable site is offered as http', async () => {
   for (const [typed, kind, message, offersPlain] of [
     ['example.com', 'certificate', "The site's certificate isn't valid", false],
