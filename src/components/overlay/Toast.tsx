@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -55,7 +55,7 @@ export function ToastHost(): ReactElement {
   }, [toast]);
   // The status region is always there, because screen readers announce only changes to one that they know.
   return (
-    <View style={[styles.anchor, { bottom }]}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={20} style={[styles.anchor, { bottom }]}>
       <View role="status" style={styles.region}>
         {toast && !toast.isError && <ToastPill toast={toast} />}
       </View>
@@ -64,7 +64,7 @@ export function ToastHost(): ReactElement {
           <ToastPill toast={toast} />
         </View>
       )}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
