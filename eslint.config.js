@@ -32,6 +32,51 @@ const onlyEngineProtocol = {
   message: 'The app reaches the engine only through its protocol.',
 };
 
+// Hermes 250829098, with what React Native and Expo add to it.
+const BROWSER_GLOBALS = [
+  'window',
+  'document',
+  'navigator',
+  'localStorage',
+  'crypto',
+  'Buffer',
+  'Blob',
+  'Worker',
+  'WebAssembly',
+  'Iterator',
+  'FinalizationRegistry',
+  'CompressionStream',
+  'DecompressionStream',
+  'DOMMatrix',
+  'OffscreenCanvas',
+  'createImageBitmap',
+];
+const MISSING_MEMBERS = [
+  'localeCompare',
+  'toSorted',
+  'throwIfAborted',
+  'Segmenter',
+  'ListFormat',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'groupBy',
+  'fromAsync',
+  'transferToFixedLength',
+  'toBase64',
+  'fromBase64',
+  'getOrInsert',
+  'getOrInsertComputed',
+];
+const UNSAFE_ON_TABLETS = {
+  'CallExpression[callee.property.name=/^(map|filter|flatMap|find|some|every|reduce|forEach|take|drop|toArray)$/][callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.callee.object.name!="Object"]':
+    "Hermes's iterators have no helpers. Spread into an array first.",
+  'MemberExpression[object.name="signal"][property.name="reason"]': "React Native's signals carry no reason.",
+  'JSXAttribute[name.name="accessibilityRole"]':
+    'Use `role`. Android ends the app on an accessibilityRole that it does not know.',
+  'JSXOpeningElement[name.name="Modal"]':
+    'Use showOverlay. A native modal covers toasts, and has no gesture root.',
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', 'build', 'generated', '.expo', 'test-results'] },
   expoConfig,
@@ -56,25 +101,16 @@ module.exports = defineConfig([
   {
     // What the compiler and a browser accept but Hermes lacks or runs slowly.
     files: ['src/**/*.{ts,tsx}'],
-    ignores: ['src/engine/**', 'src/**/*.web.{ts,tsx}'],
+    ignores: ['src/engine/!(protocol)/**', 'src/engine/*.ts', 'src/**/*.web.{ts,tsx}'],
     rules: {
-      'no-restricted-globals': [
-        'error',
-        'window',
-        'document',
-        'navigator',
-        'localStorage',
-        'crypto',
-        'Buffer',
-      ],
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
       'no-restricted-properties': [
         'error',
-        ...['localeCompare', 'toSorted', 'throwIfAborted', 'Segmenter', 'groupBy', 'withResolvers'].map(
-          (property) => ({
-            property,
-            message: 'Hermes lacks this or runs it slowly.',
-          }),
-        ),
+        ...MISSING_MEMBERS.map((property) => ({ property, message: 'Hermes lacks this or runs it slowly.' })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...Object.entries(UNSAFE_ON_TABLETS).map(([selector, message]) => ({ selector, message })),
       ],
     },
   },

@@ -65,6 +65,12 @@ export async function freshTablet() {
   return mockStorage;
 }
 
+/** A browser shows text that is outside a Text element, and a tablet does not. */
+function strayTextIn(node, isInText = false) {
+  if (typeof node === 'string') return isInText || node === '' ? [] : [node];
+  return node.children.flatMap((child) => strayTextIn(child, isInText || node.type === 'Text'));
+}
+
 /** Lets storage answer, and gives any new list its size. */
 export async function settle() {
   await act(() => new Promise((resolve) => setTimeout(resolve)));
@@ -72,6 +78,7 @@ export async function settle() {
     for (const scroller of scrollers(name)) fireEvent(scroller, 'layout', { nativeEvent: { layout } });
   }
   await act(async () => {});
+  expect(strayTextIn(screen.UNSAFE_root)).toEqual([]);
 }
 
 export async function launch() {
