@@ -1,12 +1,14 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const shared = {
-  // The ZIP writer, and uuid on tablets, come as ES modules, which Jest must be led to and compile.
+  // The ZIP writer, Skia, and uuid on tablets, come as ES modules, which Jest must be led to and compile.
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@zip\\.js/zip\\.js/(.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
   },
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) => `${pattern}(?!@zip\\.js/|uuid/)`),
+  transformIgnorePatterns: transformIgnorePatterns.map(
+    (pattern) => `${pattern}(?!@zip\\.js/|uuid/|@shopify/)`,
+  ),
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/build'],
 };
 

@@ -2,7 +2,7 @@ import SystemSlider from '@react-native-community/slider';
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listenToKeys } from '@/platform/input';
+import { listenToKeys, spokenSlider } from '@/platform/input';
 import type { KeyPress } from '@/platform/keyPress';
 
 import { Label } from './Label';
@@ -56,7 +56,7 @@ export function Slider({
   useEffect(() => listenToKeys((press) => onKey(press), view.current), []);
 
   return (
-    <View ref={view}>
+    <View ref={view} {...spokenSlider(label, text, (direction) => change(value + direction * step))}>
       <View aria-hidden style={styles.heading}>
         <Label variant="label" color="secondaryText" style={styles.label}>
           {label}
@@ -66,9 +66,9 @@ export function Slider({
         </Label>
       </View>
       <SystemSlider
-        // The tablets' own control is no View, so only the browser reads the aria props.
-        accessibilityLabel={label}
-        accessibilityValue={{ text }}
+        // Only the browser reads the aria props. On tablets the view around it speaks.
+        importantForAccessibility="no"
+        aria-label={label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}

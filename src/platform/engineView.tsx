@@ -11,9 +11,10 @@ export function EngineView({ link }: { link: EngineLink }): ReactElement | null 
 
   useEffect(() => {
     link.onAttach((message) => webView.current?.postMessage(message));
-    enginePageAsset()
-      .downloadAsync()
-      .then((asset) => setUri(asset.localUri), link.onGone);
+    const page = enginePageAsset();
+    // Android keeps the page in the cache, which the system may have emptied since the engine last started.
+    page.downloaded = false;
+    page.downloadAsync().then((asset) => setUri(asset.localUri), link.onGone);
   }, [link]);
 
   if (uri === null) return null;

@@ -1,5 +1,8 @@
 import type { FileStore } from './fileStore';
 
+/** Chromium writes beside a file, under its name with this ending. */
+const CHROMIUM_DRAFT = '.crswap';
+
 async function directoryOf(name: string): Promise<FileSystemDirectoryHandle> {
   return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
 }
@@ -39,7 +42,10 @@ export const files: FileStore = {
     return {
       write: (chunk) => stream.write(chunk as Uint8Array<ArrayBuffer>),
       finish: () => stream.close(),
-      abandon: () => stream.abort().then(() => files.remove(path)),
+      async abandon() {
+        await stream.abort();
+        if ((await files.sizeOf(path)) === null) await files.remove(path);
+      },
     };
   },
   async copy(fromPath, toPath) {
@@ -51,7 +57,10 @@ export const files: FileStore = {
   },
   async list(directory) {
     const paths: string[] = [];
-    for await (const name of (await directoryOf(directory)).keys()) paths.push(`${directory}/${name}`);
+    for await (const name of (await directoryOf(directory)).keys()) {
+      const path = `${directory}/${name}`;
+      if (!name.endsWith(CHROMIUM_DRAFT) && (await files.sizeOf(path)) !== null) paths.push(path);
+    }
     return paths;
   },
   async display(path) {

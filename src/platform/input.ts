@@ -1,4 +1,4 @@
-import { AccessibilityInfo, BackHandler, type View } from 'react-native';
+import { AccessibilityInfo, BackHandler, type View, type ViewProps } from 'react-native';
 
 import type { Point } from '@/domain/pageGeometry';
 
@@ -45,4 +45,16 @@ export function guardDrag(
 /** On Android a view outside the Tab order also takes no click from a keyboard, a switch or a screen reader. */
 export function tabIndexFor(_isTabStop: boolean): 0 | -1 {
   return 0;
+}
+
+/** For the view around a slider. On iOS the slider's own view hides it from VoiceOver, and drops its swipes. */
+export function spokenSlider(label: string, text: string, onStep: (direction: 1 | -1) => void): ViewProps {
+  return {
+    accessible: true,
+    role: 'slider',
+    'aria-label': label,
+    'aria-valuetext': text,
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction: ({ nativeEvent }) => onStep(nativeEvent.actionName === 'increment' ? 1 : -1),
+  };
 }

@@ -1,4 +1,4 @@
-import type { View } from 'react-native';
+import type { View, ViewProps } from 'react-native';
 
 import type { Point } from '@/domain/pageGeometry';
 
@@ -136,4 +136,9 @@ export function guardDrag(
 
 export function tabIndexFor(isTabStop: boolean): 0 | -1 {
   return isTabStop ? 0 : -1;
+}
+
+/** The slider speaks for itself here. */
+export function spokenSlider(): ViewProps {
+  return {};
 }

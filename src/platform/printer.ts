@@ -22,6 +22,8 @@ export async function printToPdf(
     width: Math.round(width),
     height: Math.round(height),
     margins: { top: margin, right: margin, bottom: margin, left: margin },
+    // Android would otherwise print at the tablet's own text size.
+    textZoom: 100,
   });
   const file = new File(uri);
   return {

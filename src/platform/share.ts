@@ -1,10 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 import { v4 as uuid } from 'uuid';
 
-import { createWriter, fileAt } from './files';
-import { deleteIfPresent } from './localFile';
+import { createWriter, deleteIfPresent, fileAt } from './localFile';
 import { type HandOver, KEEP_EXPORT_MS, type OutgoingFile } from './outgoingFile';
 
 const EXPORTS = 'exports';
@@ -22,9 +20,9 @@ function stage(name: string, mimeType: string): { file: File; remove(): void; ha
     try {
       await shareAsync(file.uri, { mimeType });
     } finally {
-      // iOS answers when the receiver has finished. Android may answer while it has yet to read the file.
-      if (Platform.OS === 'ios') remove();
-      else setTimeout(remove, KEEP_EXPORT_MS);
+      // Android may answer while the receiver has yet to read the file. iOS also answers when the person backs out
+      // of one receiver, and its sheet may then stay open for another.
+      setTimeout(remove, KEEP_EXPORT_MS);
     }
   }
   return { file, remove, handOver };

@@ -31,5 +31,8 @@ export async function createOutgoingFile(name: string, _mimeType: string): Promi
 }
 
 export async function clearExports(): Promise<void> {
-  for (const path of await files.list(EXPORTS)) await files.remove(path);
+  // The whole directory, since a listing leaves out an interrupted export.
+  const root = await navigator.storage.getDirectory();
+  await root.getDirectoryHandle(EXPORTS, { create: true });
+  await root.removeEntry(EXPORTS, { recursive: true });
 }

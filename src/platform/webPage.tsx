@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { WebViewError } from 'react-native-webview/lib/WebViewTypes';
@@ -52,7 +52,7 @@ export function captureScript(token: string): string {
 }
 
 /** A private view of one webpage, with no access to files, devices or other apps. */
-export function WebPageView({ url, listener }: WebPageViewProps): ReactElement {
+export function WebPageView({ url, listener }: WebPageViewProps): ReactNode {
   const webView = useRef<WebView>(null);
   const isIos = Platform.OS === 'ios';
   useEffect(() => listener.onAttach((script) => webView.current?.injectJavaScript(script)), [listener]);
