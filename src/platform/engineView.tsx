@@ -15,6 +15,8 @@ export function EngineView({ link }: { link: EngineLink }): ReactElement | null 
     // Android keeps the page in the cache, which the system may have emptied since the engine last started.
     page.downloaded = false;
     page.downloadAsync().then((asset) => setUri(asset.localUri), link.onGone);
+    // Android can end the screen and later make a new one, while the app's script lives on.
+    return link.onGone;
   }, [link]);
 
   if (uri === null) return null;

@@ -8,11 +8,13 @@ import { shareAsync } from 'expo-sharing';
 import { PNG } from 'pngjs';
 import { Platform } from 'react-native';
 
+import { ROOT_ID } from '@/domain/items';
 import { openDatabase } from '@/platform/database';
 import { files } from '@/platform/files';
 import * as images from '@/platform/images';
 import * as picker from '@/platform/picker';
 import * as share from '@/platform/share';
+import { openLibrary } from '@/services/library';
 
 import { casesOf, CONTRACTS, OFFERED } from '../contracts/cases';
 import { disk, diskFiles, File, freshDisk, removeDisk } from '../support/expoFileSystem';
@@ -71,4 +73,10 @@ test.each(casesOf(CONTRACTS).map((each) => [each.title, each]))('%s', async (_ti
 test('a cancelled picker gives no files', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await picker.pickFiles()).toEqual([]);
+});
+
+test('the library opens through expo-sqlite, and a screen that is made anew gets the same one', async () => {
+  const library = await openLibrary();
+  expect((await library.createFolder(ROOT_ID, 'Tax', 'indigo')).name).toBe('Tax');
+  expect(await openLibrary()).toBe(library);
 });

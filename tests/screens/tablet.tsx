@@ -10,7 +10,8 @@ import { hideToast } from '@/components/overlay/Toast';
 import { TestLibrary } from '../support/testLibrary';
 
 let mockStorage;
-jest.mock('@/platform/database', () => ({ openDatabase: async () => mockStorage.database }));
+// Each launch is a new process, with a connection of its own.
+jest.mock('@/platform/database', () => ({ openDatabase: async () => Object.create(mockStorage.database) }));
 jest.mock('@/platform/files', () => ({
   get files() {
     return mockStorage.files;

@@ -1,4 +1,4 @@
-import { openDatabase } from '@/platform/database';
+import { type Database, openDatabase } from '@/platform/database';
 import { files } from '@/platform/files';
 
 import { Library } from './Library';
@@ -6,9 +6,17 @@ import { Library } from './Library';
 export type { Library } from './Library';
 
 let library: Library | undefined;
+let connection: Database | undefined;
 
+/**
+ * Android can make the screen anew while work such as an import carries on, and start-up then runs again.
+ * A second library on the same connection would neither wait for that work nor spare its files.
+ */
 export async function openLibrary(): Promise<Library> {
-  library = await Library.open({ database: await openDatabase(), files, now: Date.now });
+  const database = await openDatabase();
+  if (library && database === connection) return library;
+  library = await Library.open({ database, files, now: Date.now });
+  connection = database;
   return library;
 }
 
