@@ -15,12 +15,14 @@ test('choices survive a restart, and damaged ones fall back to the defaults', as
   await launch();
   await tap(button('Settings'));
   fireEvent(screen.getByLabelText('Mirror layout'), 'valueChange', true);
-  fireEvent(screen.getByLabelText('Default pen width'), 'valueChange', 20);
+  fireEvent(screen.UNSAFE_getByType('RNCSlider'), 'change', { nativeEvent: { value: 20 } });
   await tap(radio('List'));
   await tap(radio('Red'));
   await restart();
   await tap(button('Settings'));
-  expect(screen.getByLabelText('Default pen width')).toHaveAccessibilityValue({ text: '20 pt' });
+  expect(screen.getByRole('slider', { name: 'Default pen width' })).toHaveAccessibilityValue({
+    text: '20 pt',
+  });
   for (const name of ['List', 'Red']) expect(radio(name)).toBeChecked();
 
   await AsyncStorage.multiSet([
@@ -30,7 +32,9 @@ test('choices survive a restart, and damaged ones fall back to the defaults', as
   ]);
   await restart();
   await tap(button('Settings'));
-  expect(screen.getByLabelText('Default pen width')).toHaveAccessibilityValue({ text: '2 pt' });
+  expect(screen.getByRole('slider', { name: 'Default pen width' })).toHaveAccessibilityValue({
+    text: '2 pt',
+  });
   for (const name of ['Grid', 'Blue']) expect(radio(name)).toBeChecked();
   expect(screen.UNSAFE_getByType(Switch).props.value).toBe(true);
 });
