@@ -150,6 +150,7 @@ for (const [name, [test, oldest]] of Object.entries(WEB_VIEWS))
 
       await test.step('Edit Text', async () => {
         const source = { path: 'letter', pageIndex: 0 };
+        await app.call('readAhead', { path: 'letter', pageCount: 1 });
         const [replaced] = await app.call('extractText', source);
         const edit = { replaced, text: 'Łódź 2' };
         const check = await app.call('checkTextEdit', { page: source, ...edit });
@@ -157,6 +158,7 @@ for (const [name, [test, oldest]] of Object.entries(WEB_VIEWS))
         await app.run('compose', { plan: { ...planOn('letter', 1), annotations }, outputPath: 'edited' });
         expect(pageTexts(files.edited)[0]).toContain('Łódź 2');
         expect(pageTexts(files.edited)[0]).not.toContain('Sheet 1');
+        await app.call('close', { path: 'letter' });
       });
 
       await test.step('merge', async () => {

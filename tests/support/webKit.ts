@@ -9,6 +9,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { test as base } from '@playwright/test';
 
 const RETRY_MS = 50;
+const CLOSING_MS = 10_000;
 const PORT_TRIES = 5;
 
 const isRunning = (child) => child.exitCode === null && child.signalCode === null;
@@ -89,7 +90,11 @@ export const webKitTest = base.extend({
         evaluate: (work, input) =>
           command('POST', '/execute/sync', { script: `return (${work})(arguments[0])`, args: [input] }),
       });
-      await command('DELETE', '');
+      // A page that has hung never answers, and is ended below.
+      await Promise.race([
+        command('DELETE', '').catch(() => undefined),
+        pause(CLOSING_MS, null, { ref: false }),
+      ]);
     } finally {
       await stop(screen);
       if (started) await stop(started.driver);
