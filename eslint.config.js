@@ -73,6 +73,7 @@ const UNSAFE_ON_TABLETS = {
   'MemberExpression[object.name="signal"][property.name="reason"]': "React Native's signals carry no reason.",
   'JSXAttribute[name.name="accessibilityRole"]':
     'Use `role`. Android ends the app on an accessibilityRole that it does not know.',
+  'JSXAttribute[name.name="role"][value.value="slider"]': 'Use SLIDER_ROLE, which VoiceOver can adjust.',
   'JSXOpeningElement[name.name="Modal"]':
     'Use showOverlay. A native modal covers toasts, and has no gesture root.',
 };

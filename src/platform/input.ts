@@ -47,11 +47,14 @@ export function tabIndexFor(_isTabStop: boolean): 0 | -1 {
   return 0;
 }
 
+/** VoiceOver adjusts a view only under this older name for the role. */
+export const SLIDER_ROLE: ViewProps = { accessibilityRole: 'adjustable' };
+
 /** For the view around a slider. On iOS the slider's own view hides it from VoiceOver, and drops its swipes. */
 export function spokenSlider(label: string, text: string, onStep: (direction: 1 | -1) => void): ViewProps {
   return {
     accessible: true,
-    role: 'slider',
+    ...SLIDER_ROLE,
     'aria-label': label,
     'aria-valuetext': text,
     accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],

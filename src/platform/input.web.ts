@@ -138,6 +138,8 @@ export function tabIndexFor(isTabStop: boolean): 0 | -1 {
   return isTabStop ? 0 : -1;
 }
 
+export const SLIDER_ROLE: ViewProps = { role: 'slider' };
+
 /** The slider speaks for itself here. */
 export function spokenSlider(): ViewProps {
   return {};

@@ -20,7 +20,7 @@ test('choices survive a restart, and damaged ones fall back to the defaults', as
   await tap(radio('Red'));
   await restart();
   await tap(button('Settings'));
-  expect(screen.getByRole('slider', { name: 'Default pen width' })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: 'Default pen width' })).toHaveAccessibilityValue({
     text: '20 pt',
   });
   for (const name of ['List', 'Red']) expect(radio(name)).toBeChecked();
@@ -32,7 +32,7 @@ test('choices survive a restart, and damaged ones fall back to the defaults', as
   ]);
   await restart();
   await tap(button('Settings'));
-  expect(screen.getByRole('slider', { name: 'Default pen width' })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: 'Default pen width' })).toHaveAccessibilityValue({
     text: '2 pt',
   });
   for (const name of ['Grid', 'Blue']) expect(radio(name)).toBeChecked();

@@ -50,7 +50,7 @@ beforeEach(async () => {
 });
 
 const choose = (name) => tap(screen.getByRole('radio', { name }));
-const slider = (name) => screen.getByRole('slider', { name });
+const slider = (name) => screen.getByRole('adjustable', { name });
 const swipe = (name, actionName) =>
   fireEvent(slider(name), 'accessibilityAction', { nativeEvent: { actionName } });
 

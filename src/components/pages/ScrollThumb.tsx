@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { travel } from '@/domain/camera';
+import { SLIDER_ROLE } from '@/platform/input';
 
 import { Icon } from '../Icon';
 import { RADIUS, SHADOW, themedStyles, TOUCH_TARGET, useTheme } from '../theme';
@@ -57,7 +58,7 @@ export function ScrollThumb({ rig, pageIndex, pageCount, onStep }: ScrollThumbPr
     <GestureDetector gesture={drag}>
       <Animated.View
         accessible
-        role="slider"
+        {...SLIDER_ROLE}
         aria-label="Scroll position"
         aria-valuemin={1}
         aria-valuemax={pageCount}

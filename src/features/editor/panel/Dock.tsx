@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '@/components/Icon';
 import { SHADOW, themedStyles, TOUCH_TARGET, useTheme } from '@/components/theme';
 import { useLayout } from '@/components/useLayout';
-import { listenToKeys } from '@/platform/input';
+import { listenToKeys, SLIDER_ROLE } from '@/platform/input';
 import { ownTouches } from '@/platform/ownTouches';
 import { SIDE_PANEL_WIDTH, useSettings } from '@/services/settings';
 
@@ -76,7 +76,7 @@ export function Dock({ children }: { children: ReactNode }): ReactElement {
         <Animated.View
           ref={grip}
           accessible
-          role="slider"
+          {...SLIDER_ROLE}
           aria-label="Panel width"
           aria-valuemin={min}
           aria-valuemax={max}
