@@ -41,6 +41,7 @@ const useStyles = themedStyles((theme) => ({
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     marginHorizontal: 4,
     marginBottom: 6,
