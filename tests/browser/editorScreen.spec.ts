@@ -143,6 +143,7 @@ test('every button is accessible, and whole on screen in landscape, portrait and
     [1133, 744],
     [820, 1180],
     [500, 820],
+    [320, 820],
   ]) {
     await page.setViewportSize({ width, height });
     for (const name of [...names.split(','), 'Rectangle', 'Line'])

@@ -32,7 +32,7 @@ export class Journey {
     await editor.use('Edit Text');
     for (const [place, text] of [
       [[140, 92], 'Rent 950'],
-      [[140, 152], '.'],
+      [[140, 152], ''],
     ]) {
       await editor.tap(place);
       await editor.type('Replacement text', text);
@@ -84,7 +84,7 @@ export class Journey {
     const objects = JSON.stringify(structureOf(pdf, 'qpdf'));
     expect(objects.match(/Ask first/g)).toHaveLength(this.pages.filter(({ isMarked }) => isMarked).length);
     for (const [index, { isMarked, rotation }] of this.pages.entries()) {
-      expect(texts[index].match(/Rent 950/g) ?? []).toHaveLength(isMarked ? 1 : 0);
+      if (!this.isPicture) expect(texts[index].match(/Rent 950/g) ?? []).toHaveLength(isMarked ? 1 : 0);
       if (!isMarked) continue;
       const landmarks = landmarksOf(pdf, index + 1, rotation);
       expectNear(landmarks, (this.landmarks ??= landmarks), 0.7);

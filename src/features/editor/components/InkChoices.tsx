@@ -59,9 +59,9 @@ function showChoices(tool: Tool): void {
 
 /** The colour, and for the pen and shapes the width, that the tool draws with. */
 export function InkChoices({ tool }: { tool: Tool }): ReactElement {
-  const { width, textScale } = useLayout();
+  const { width, textScale, isCramped } = useLayout();
   if (!hasWidth(tool) || width >= INLINE_FROM_WIDTH * textScale) return <Choices tool={tool} compact />;
-  return <Button label="Colour and width" icon="palette-outline" onPress={() => showChoices(tool)} />;
+  return <Button label="Colour and width" icon="palette-outline" iconOnly={isCramped} onPress={() => showChoices(tool)} />;
 }
 
 const styles = StyleSheet.create({ slider: { width: 160, marginHorizontal: 8, marginBottom: -10 } });
