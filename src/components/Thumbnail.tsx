@@ -29,6 +29,8 @@ export function Thumbnail({ document: item, compact }: ThumbnailProps): ReactEle
           recyclingKey={uri}
           // A disk cache would keep the picture after its document is deleted.
           cachePolicy="memory"
+          // Under another screen a browser would put off loading until a save had replaced the file.
+          loading="eager"
           contentFit="cover"
           contentPosition={isPdf ? 'top' : 'center'}
           accessibilityLabel=""

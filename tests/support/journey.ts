@@ -84,7 +84,7 @@ export class Journey {
     const objects = JSON.stringify(structureOf(pdf, 'qpdf'));
     expect(objects.match(/Ask first/g)).toHaveLength(this.pages.filter(({ isMarked }) => isMarked).length);
     for (const [index, { isMarked, rotation }] of this.pages.entries()) {
-      if (!this.isPicture) expect(texts[index].match(/Rent 950/g) ?? []).toHaveLength(isMarked ? 1 : 0);
+      expect(texts[index].match(/Rent 950/g) ?? []).toHaveLength(isMarked ? 1 : 0);
       if (!isMarked) continue;
       const landmarks = landmarksOf(pdf, index + 1, rotation);
       expectNear(landmarks, (this.landmarks ??= landmarks), 0.7);
