@@ -73,7 +73,6 @@ test('a double tap does its work once, and a toast stays with its screen', async
   const doubleTap = async (name) => {
     const place = await centreOf(app.button(name));
     await page.touchscreen.tap(place.x, place.y);
-    await page.waitForTimeout(200);
     await page.touchscreen.tap(place.x, place.y);
   };
   await importAll(app, [upload('a.pdf', await makePdf(1)), upload('b.png', quadrantPng())]);

@@ -61,7 +61,14 @@ function showChoices(tool: Tool): void {
 export function InkChoices({ tool }: { tool: Tool }): ReactElement {
   const { width, textScale, isCramped } = useLayout();
   if (!hasWidth(tool) || width >= INLINE_FROM_WIDTH * textScale) return <Choices tool={tool} compact />;
-  return <Button label="Colour and width" icon="palette-outline" iconOnly={isCramped} onPress={() => showChoices(tool)} />;
+  return (
+    <Button
+      label="Colour and width"
+      icon="palette-outline"
+      iconOnly={isCramped}
+      onPress={() => showChoices(tool)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ slider: { width: 160, marginHorizontal: 8, marginBottom: -10 } });
