@@ -2,6 +2,7 @@ import type { FileStore } from './fileStore';
 
 /** Chromium writes beside a file, under its name with this ending. */
 const CHROMIUM_DRAFT = '.crswap';
+const HELD_IN_MEMORY_BYTES = 256 * 1024;
 
 async function directoryOf(name: string): Promise<FileSystemDirectoryHandle> {
   return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
@@ -64,7 +65,12 @@ export const files: FileStore = {
     return paths;
   },
   async display(path) {
-    const uri = URL.createObjectURL(await open(path));
+    const file = await open(path);
+    // A covered screen loads its thumbnails only when it shows again, and a Save may have removed them by then.
+    const isSmall = file.size <= HELD_IN_MEMORY_BYTES;
+    const uri = URL.createObjectURL(
+      isSmall ? new Blob([await file.arrayBuffer()], { type: file.type }) : file,
+    );
     return { uri, release: () => URL.revokeObjectURL(uri) };
   },
 };
