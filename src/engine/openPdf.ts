@@ -14,6 +14,7 @@ import { MAX_EDITABLE_BYTES } from '@/domain/pdfLimits';
 
 import { embeddedBytes, startWorker } from './embedded';
 import { host, readRange } from './host';
+import { openingReader } from './openingReader';
 
 const DAMAGED = 'The file is damaged';
 /** Pages whose decoded images and drawing steps are kept for their next tile. */
@@ -129,15 +130,18 @@ export class OpenPdf {
     if (size === 0) throw new Refusal(DAMAGED);
     const range = new PDFDataRangeTransport(size, null);
     range.abort = () => this.reading.abort();
+    let read = openingReader(this.path, size, signal);
     range.requestDataRange = (begin, end) => {
       // PDF.js asks for everything at once to repair a file. A large one would not fit in memory.
       if (end - begin > MAX_EDITABLE_BYTES) return this.fail(new Refusal(DAMAGED));
       this.bytesRead += end - begin;
-      readRange(this.path, begin, end, signal)
+      read(begin, end)
         .then((bytes) => range.onDataRange(begin, bytes))
         .catch((error) => this.fail(error));
     };
     this.loading = getDocument({ ...READING, range, disableAutoFetch: true, disableStream: true });
-    return this.loading.promise.catch((error) => Promise.reject(explain(error)));
+    const pdf = await this.loading.promise.catch((error) => Promise.reject(explain(error)));
+    read = (begin, end) => readRange(this.path, begin, end, signal);
+    return pdf;
   }
 }
