@@ -20,8 +20,6 @@ import type { DropLight } from '../drag/itemDrag';
 const INDENT = { full: 20, squeezed: 6 };
 /** What a row needs besides its indent, for its controls and a readable name. */
 const RESERVED_WIDTH = 226;
-/** The part of a row that its chevron takes. */
-const CHEVRON_ROOM = 30;
 
 /** Deep levels step in less, with smaller text, so that names keep their room. The deepest show their level instead. */
 function indentOf(
@@ -93,17 +91,6 @@ export const TreeRow = memo(function TreeRow(props: TreeRowProps): ReactElement 
   const { indent, isSqueezed, showsLevel } = indentOf(depth, props.width);
   const toggleLabel = `${isOpen ? 'Collapse' : 'Expand'} ${name}`;
   const toggle = (): void => (isOpen ? handlers.onClose(id) : handlers.onOpen([id]));
-  // A drag scrolls in 19 rows a second, so a row has no view that it can do without.
-  const title = (
-    <Label
-      variant={isSqueezed ? 'label' : 'row'}
-      color={isDisabled ? 'secondaryText' : isSelected ? 'accent' : 'text'}
-      numberOfLines={note ? 1 : 2}
-      style={note === undefined && styles.text}
-    >
-      {name}
-    </Label>
-  );
   return (
     <Pressable
       ref={view}
@@ -128,7 +115,7 @@ export const TreeRow = memo(function TreeRow(props: TreeRowProps): ReactElement 
       style={({ pressed }) => [
         styles.row,
         cellPosition(props),
-        { paddingLeft: indent + (isOpen === undefined ? CHEVRON_ROOM : 0), outlineColor: theme.accent },
+        { paddingLeft: indent, outlineColor: theme.accent },
         pressed && highlights.pressed,
         isSelected && highlights.current,
         isCarried && highlights.carried,
@@ -145,7 +132,9 @@ export const TreeRow = memo(function TreeRow(props: TreeRowProps): ReactElement 
           {depth}
         </Label>
       )}
-      {isOpen !== undefined && (
+      {isOpen === undefined ? (
+        <View style={styles.chevron} />
+      ) : (
         <Button
           label={toggleLabel}
           onPress={toggle}
@@ -159,16 +148,20 @@ export const TreeRow = memo(function TreeRow(props: TreeRowProps): ReactElement 
         name={id === ROOT_ID ? 'bookshelf' : 'folder'}
         color={isDisabled ? theme.border : theme.tones[folder.color].ink}
       />
-      {note === undefined ? (
-        title
-      ) : (
-        <View style={styles.text}>
-          {title}
+      <View style={styles.text}>
+        <Label
+          variant={isSqueezed ? 'label' : 'row'}
+          color={isDisabled ? 'secondaryText' : isSelected ? 'accent' : 'text'}
+          numberOfLines={note ? 1 : 2}
+        >
+          {name}
+        </Label>
+        {note !== undefined && (
           <Label variant="detail" color="secondaryText" numberOfLines={1}>
             {note}
           </Label>
-        </View>
-      )}
+        )}
+      </View>
       <Label variant="detail" color="secondaryText" style={!menu && styles.lastInRow}>
         {totalDocuments > 0 ? formatNumber(totalDocuments) : ''}
       </Label>
@@ -197,7 +190,7 @@ const styles = StyleSheet.create({
   },
   level: { position: 'absolute', left: 0, textAlign: 'right' },
   // Full-size targets that take less of the row than their width.
-  chevron: { width: TOUCH_TARGET, marginLeft: -6, marginRight: CHEVRON_ROOM + 6 - TOUCH_TARGET, zIndex: 1 },
+  chevron: { width: TOUCH_TARGET, marginLeft: -6, marginRight: -8, zIndex: 1 },
   menu: { marginLeft: -6, marginRight: -6 },
   text: { flex: 1, marginLeft: 8, marginRight: 4 },
   lastInRow: { marginRight: 12 },
