@@ -7,7 +7,7 @@ import { MAX_FONT_SCALE } from './Label';
 const DRAWER_BELOW_WIDTH = 600;
 const CRAMPED_BELOW_WIDTH = 400;
 
-export interface Layout {
+interface Layout {
   width: number;
   height: number;
   /** Side panels are drawers. */

@@ -1,6 +1,6 @@
 import type { EditPlan } from './editPlan';
 
-export const UNDO_STEPS = 50;
+const UNDO_STEPS = 50;
 
 /** The plan, with those that Undo and Redo lead to. The nearest of each is last. */
 export interface EditHistory {

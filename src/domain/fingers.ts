@@ -16,7 +16,7 @@ interface Grip {
 
 export type Touch = { owner: 'nobody' } | { owner: 'tool'; at: Point } | { owner: 'camera'; grip: Grip };
 
-export interface TouchStep {
+interface TouchStep {
   touch: Touch;
   camera?: Camera;
   /** For the tool, in stack space. */

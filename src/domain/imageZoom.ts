@@ -4,7 +4,7 @@ export interface Extent {
 }
 
 /** A scale over the fitted picture, and its centre's offset from the centre of the frame. */
-export interface Zoom {
+interface Zoom {
   scale: number;
   x: number;
   y: number;

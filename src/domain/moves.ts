@@ -18,7 +18,7 @@ export type MoveVerdict =
   | { outcome: 'unchanged' }
   | { outcome: 'refused'; reason: string };
 
-export function folderIdsOf(items: readonly ItemRef[]): Set<string> {
+function folderIdsOf(items: readonly ItemRef[]): Set<string> {
   return new Set(items.filter(isFolder).map((folder) => folder.id));
 }
 

@@ -2,7 +2,7 @@ import { numberAt } from './bytes';
 
 export const PNG_SIGNATURE_BYTES = 8;
 
-export interface PngChunk {
+interface PngChunk {
   type: string;
   data: Uint8Array;
   /** With its length, type and checksum. */

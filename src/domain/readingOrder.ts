@@ -5,7 +5,7 @@ const NEW_LINE_OFFSET = 0.6;
 const WORD_GAP = 0.2;
 const LATIN_LETTER = /[a-z]/i;
 
-export interface PlacedRun {
+interface PlacedRun {
   run: TextRun;
   /** Where its text starts in the page's. */
   start: number;

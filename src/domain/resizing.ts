@@ -28,7 +28,7 @@ export function readMillimetres(typed: string): { value?: number; error?: string
   return value < min || value > max ? { error: `Use ${min} to ${max} mm` } : { value };
 }
 
-export interface PageFit {
+interface PageFit {
   /** The new page's box, which starts at the origin and is measured in points. The page keeps its rotation. */
   size: Size;
   /** From the old page space to the new one. It only scales and moves. */

@@ -1,7 +1,7 @@
 import type { Rect, Size } from './pageGeometry';
 
 /** Red, green, blue and alpha, row by row. */
-export interface Pixels extends Size {
+interface Pixels extends Size {
   data: Uint8ClampedArray;
 }
 

@@ -9,7 +9,7 @@ export interface TreeRows {
   openIds: ReadonlySet<string>;
 }
 
-export type TreeKeyEffect = { focus: string } | { open: readonly string[] } | { close: string };
+type TreeKeyEffect = { focus: string } | { open: readonly string[] } | { close: string };
 
 /** What a navigation key does on the focused row, by the WAI-ARIA tree pattern. Undefined for any other key. */
 export function treeKeyEffect(

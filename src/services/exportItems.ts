@@ -14,7 +14,7 @@ import type { Library } from './library';
 
 const MIME_TYPES = { pdf: 'application/pdf', jpeg: 'image/jpeg', png: 'image/png' };
 
-export interface PreparedExport {
+interface PreparedExport {
   handOver: HandOver;
   /** The entries left out of a ZIP because their file is missing. One lost file must not lock in the rest. */
   missing: string[];

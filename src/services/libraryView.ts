@@ -3,7 +3,7 @@ import { ROOT_ID } from '@/domain/items';
 import { persistedStore } from './persistedStore';
 
 /** Where the person is in the library. It may name folders that no longer exist. */
-export interface LibraryView {
+interface LibraryView {
   currentFolderId: string;
   openFolderIds: readonly string[];
 }

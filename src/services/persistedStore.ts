@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
-export interface PersistedStore<State> {
+interface PersistedStore<State> {
   useStore: UseBoundStore<StoreApi<State>>;
   /** Reads what was stored. Call it before the first paint. */
   load(): Promise<void>;

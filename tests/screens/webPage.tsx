@@ -83,8 +83,7 @@ export async function enter(typed) {
   await tap(button('Load'));
 }
 
-export const captureToken = () =>
-  /\("([\w-]+)"\); true;$/.exec(Commands.injectJavaScript.mock.lastCall[1])[1];
+const captureToken = () => /\("([\w-]+)"\); true;$/.exec(Commands.injectJavaScript.mock.lastCall[1])[1];
 
 export const reply = (snapshot = {}) =>
   emit('onMessage', {

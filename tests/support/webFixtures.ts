@@ -24,7 +24,7 @@ export const PATCHES = {
   'rule for screens': [128, 128, 0],
 };
 
-export const TITLE = 'Q1: <costs> / "income" | 50%?*';
+const TITLE = 'Q1: <costs> / "income" | 50%?*';
 
 const rgb = (name) => `rgb(${PATCHES[name]})`;
 

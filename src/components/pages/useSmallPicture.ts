@@ -10,7 +10,7 @@ import { measurePage, renderPage } from '@/services/engine';
 const SIZE_STEP = 128;
 const MAX_CACHED_CHARACTERS = 12e6;
 
-export interface SmallPicture {
+interface SmallPicture {
   /** With the page's extra rotation. */
   geometry: PageGeometry;
   /** A blank page has none. */

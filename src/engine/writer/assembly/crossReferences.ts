@@ -3,13 +3,12 @@ import {
   decodePDFRawStream,
   PDFContext,
   PDFDict,
-  PDFNumber,
   PDFObjectParser,
   PDFRawStream,
 } from 'pdf-lib';
 
 import { unfilter } from '../images/pngPixels';
-import { dictAt, itemsAt, numberAt } from './objects';
+import { dictAt, numberAt, numbersAt } from './objects';
 
 /** An object is at an offset of the file, or inside the object stream with some number. */
 type Place = { offset: number } | { container: number };
@@ -19,10 +18,6 @@ const OBJECT_HEADER = /^\s*(\d+)\s+\d+\s+obj/;
 
 export function textAt(file: Uint8Array, offset: number, length: number): string {
   return arrayAsString(file.subarray(Math.max(offset, 0), offset + length));
-}
-
-function numbersAt(dict: PDFDict, key: string): number[] {
-  return itemsAt(dict, key).map((item) => (item instanceof PDFNumber ? item.asNumber() : 0));
 }
 
 function tableAt(rest: Uint8Array): Section {

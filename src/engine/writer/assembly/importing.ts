@@ -31,7 +31,7 @@ import { pageAt, pageRefsOf } from './pageTree';
 const TIES = ['StructParent', 'StructParents', 'SE'];
 
 /** Copies objects into another document with all that they refer to, each only once. */
-export class Copier {
+class Copier {
   private readonly copies = new Map<PDFRef, PDFRef>();
   private readonly pages: Set<PDFRef>;
 

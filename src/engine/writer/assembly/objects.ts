@@ -39,6 +39,20 @@ export function itemsAt(dict: PDFDict | undefined, key: string): PDFObject[] {
   return value instanceof PDFArray ? value.asArray() : [];
 }
 
+/** An array's items with their references looked up. Anything else has none. */
+export function itemsOf(array: PDFObject | undefined): (PDFObject | undefined)[] {
+  return array instanceof PDFArray ? array.asArray().map((_, index) => array.lookup(index)) : [];
+}
+
+export function numberOf(object: PDFObject | undefined): number {
+  return object instanceof PDFNumber ? object.asNumber() : 0;
+}
+
+/** An item that is not a number counts as 0. */
+export function numbersAt(dict: PDFDict | undefined, key: string): number[] {
+  return itemsOf(valueAt(dict, key)).map(numberOf);
+}
+
 export function dictsAt(dict: PDFDict | undefined, key: string): PDFDict[] {
   return itemsAt(dict, key)
     .map((item) => dict?.context.lookup(item))

@@ -39,7 +39,7 @@ function cleaned(text: string): string {
     .normalize('NFC');
 }
 
-export interface SetText {
+interface SetText {
   /** The font that is really used. */
   font: TextFont;
   /** How far the text advances at size 1. */

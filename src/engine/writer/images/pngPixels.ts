@@ -83,7 +83,7 @@ function sampleAt(row: Uint8Array, index: number, depth: number): number {
 }
 
 /** Rows of 8-bit samples. Each starts with a byte for its PNG filter, which is none. */
-export interface Planes {
+interface Planes {
   color: Uint8Array;
   /** Null when every pixel is opaque. */
   alpha: Uint8Array | null;

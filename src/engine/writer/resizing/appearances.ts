@@ -10,13 +10,13 @@ import {
 import { boundsOf, mapPoint, type Rect } from '@/domain/pageGeometry';
 
 import { cornersOfRect } from './movement';
-import { numbersAt, putAll, rectAt } from './values';
+import { soundNumbersAt, putAll, rectAt } from './values';
 
 /** What a reader stretches over the annotation's rectangle: the form's box, through the form's matrix. */
 function extentOf(form: PDFStream): Rect | undefined {
   const box = rectAt(form.dict, 'BBox');
   if (!box) return undefined;
-  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = numbersAt(form.dict, 'Matrix') ?? [];
+  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = soundNumbersAt(form.dict, 'Matrix') ?? [];
   const corners = [box.x, box.x + box.width].flatMap((x) =>
     [box.y, box.y + box.height].map((y) => ({ x, y })),
   );

@@ -6,7 +6,7 @@ import type { JobIo } from '../io';
 import type { Photograph } from './photographs';
 import { pixelsOf } from './pixels';
 import { sampleOf } from './sampling';
-import { numbersAt, putAll } from './values';
+import { soundNumbersAt, putAll } from './values';
 
 /** A new image must be smaller than this share of the old, to be worth what it loses. */
 const WORTHWHILE = 0.95;
@@ -35,7 +35,7 @@ export async function compress(photograph: Photograph, quality: number, io: JobI
   putAll(dict, { Filter: 'DCTDecode', DecodeParms: undefined, DL: undefined });
   putAll(dict, { Width: jpeg.width, Height: jpeg.height });
   if (photograph.channels === 1) {
-    const range = numbersAt(dict, 'Decode');
+    const range = soundNumbersAt(dict, 'Decode');
     putAll(dict, { ColorSpace: 'DeviceRGB', Decode: range && [...range, ...range, ...range] });
   }
   dict.context.assign(photograph.ref, PDFRawStream.of(dict, jpeg.data));

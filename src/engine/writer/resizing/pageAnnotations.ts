@@ -12,10 +12,11 @@ import {
   numberAt,
   stringOfBytes,
   valueAt,
+  itemsOf,
 } from '../assembly/objects';
 import { croppedAppearances } from './appearances';
 import { cornersOfRect, type Movement, overlapOf, rounded } from './movement';
-import { itemsOf, listAt, type Literal, nameOf, pointsOf, putAll, rectAt } from './values';
+import { listAt, type Literal, nameOf, pointsOf, putAll, rectAt } from './values';
 
 const POINTS = ['QuadPoints', 'Vertices', 'L', 'CL'];
 const LISTS_OF_POINTS = ['InkList', 'Path'];

@@ -3,7 +3,7 @@ import { type PDFContext, PDFDict, type PDFObject, type PDFRef, PDFStream } from
 import type { Matrix } from '@/domain/pageGeometry';
 
 import { dictAt, hasName, valueAt } from '../assembly/objects';
-import { dictOf, numbersAt, putAll } from './values';
+import { dictOf, soundNumbersAt, putAll } from './values';
 
 /**
  * A pattern is placed in the page's default space, whatever `cm` has done since. So each page gets
@@ -56,7 +56,7 @@ export class PatternMover {
 }
 
 function movedPattern(pattern: PDFDict | PDFStream, [scale, , , , left, bottom]: Matrix): PDFObject {
-  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = numbersAt(dictOf(pattern), 'Matrix') ?? [];
+  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = soundNumbersAt(dictOf(pattern), 'Matrix') ?? [];
   const copy = pattern.clone();
   putAll(copy instanceof PDFStream ? copy.dict : copy, {
     Matrix: [a * scale, b * scale, c * scale, d * scale, e * scale + left, f * scale + bottom],

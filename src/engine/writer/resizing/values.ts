@@ -2,16 +2,12 @@ import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFObject, PDFStream } from
 
 import { boundsOf, type Point, type Rect } from '@/domain/pageGeometry';
 
-import { put, valueAt } from '../assembly/objects';
+import { itemsOf, put, valueAt } from '../assembly/objects';
 
 /** The object itself, or a stream's dictionary. */
 export function dictOf(object: PDFObject | undefined): PDFDict | undefined {
   if (object instanceof PDFStream) return object.dict;
   return object instanceof PDFDict ? object : undefined;
-}
-
-export function itemsOf(array: PDFArray): (PDFObject | undefined)[] {
-  return array.asArray().map((_, index) => array.lookup(index));
 }
 
 /** An entry that is either an array or a single value. */
@@ -31,7 +27,8 @@ function numbersOf(array: PDFObject | undefined): number[] | undefined {
   return items.every((item) => item instanceof PDFNumber) ? items.map((item) => item.asNumber()) : undefined;
 }
 
-export function numbersAt(dict: PDFDict | undefined, key: string): number[] | undefined {
+/** Undefined unless the entry is an array of nothing but numbers. */
+export function soundNumbersAt(dict: PDFDict | undefined, key: string): number[] | undefined {
   return numbersOf(valueAt(dict, key));
 }
 

@@ -3,10 +3,10 @@ import { PDFArray, PDFDict, PDFName, type PDFObject, type PDFPageLeaf, PDFStream
 import { Refusal } from '@/domain/errors';
 import { mapPoint, type Point } from '@/domain/pageGeometry';
 
-import { dictAt, dictsAt, hasName, valueAt } from '../assembly/objects';
+import { dictAt, dictsAt, hasName, numbersAt, valueAt } from '../assembly/objects';
 import { contentOf, decoded, type Operand, type Operation, operationsIn, resourcesOf } from '../content';
 import type { JobIo } from '../io';
-import { type FontMetrics, metricsOf, numbersAt } from './fontMetrics';
+import { type FontMetrics, metricsOf } from './fontMetrics';
 import { matrixOf, product, TextState } from './TextState';
 
 /** The page's content, or one use of a form within it. */

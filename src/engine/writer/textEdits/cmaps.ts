@@ -14,7 +14,7 @@ interface CodeRange {
 }
 
 /** How a composite font's strings divide into codes, and the CID of each. A later range overrides an earlier one. */
-export interface CMap {
+interface CMap {
   isVertical: boolean;
   spaces: CodeRange[];
   cids: (CodeRange & { firstCid: number })[];

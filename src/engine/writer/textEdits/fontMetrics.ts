@@ -1,8 +1,18 @@
-import { PDFArray, type PDFDict, PDFName, PDFNumber, type PDFObject } from 'pdf-lib';
+import { PDFArray, type PDFDict, PDFName, type PDFObject } from 'pdf-lib';
 
 import type { TextFont } from '@/domain/annotations';
 
-import { byteTextOf, dictAt, dictsAt, hasName, numberAt, valueAt } from '../assembly/objects';
+import {
+  byteTextOf,
+  dictAt,
+  dictsAt,
+  hasName,
+  itemsOf,
+  numberAt,
+  numberOf,
+  numbersAt,
+  valueAt,
+} from '../assembly/objects';
 import { standardFont, standardNameOf } from '../flattening/Typefaces';
 import type { JobIo } from '../io';
 import { cmapOf, codeAt } from './cmaps';
@@ -21,18 +31,6 @@ const BUILT_IN_CODES: Record<string, string> = {
   Symbol: '32-126 160-239 241-254',
   ZapfDingbats: '32-126 128-141 161-239 241-254',
 };
-
-function itemsOf(array: PDFObject | undefined): (PDFObject | undefined)[] {
-  return array instanceof PDFArray ? array.asArray().map((_, index) => array.lookup(index)) : [];
-}
-
-function numberOf(object: PDFObject | undefined): number {
-  return object instanceof PDFNumber ? object.asNumber() : 0;
-}
-
-export function numbersAt(dict: PDFDict | undefined, key: string): number[] {
-  return itemsOf(valueAt(dict, key)).map(numberOf);
-}
 
 /** By code, for a font that gives no widths because readers know them. */
 function standardWidths(font: PDFDict | undefined): (number | undefined)[] {

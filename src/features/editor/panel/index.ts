@@ -1,4 +1,4 @@
 export { SearchHighlights } from './SearchHighlights';
-export { type PanelTab, togglePanel, useShownPanel } from './store';
+export { togglePanel, useShownPanel } from './store';
 export { WithSidePanel } from './WithSidePanel';
 export { TAB_TITLES } from './tabs';

@@ -14,7 +14,7 @@ interface ZoneBehaviour {
   scrollBy?(distance: number): boolean;
 }
 
-export interface DropZone extends Required<ZoneBehaviour> {
+interface DropZone extends Required<ZoneBehaviour> {
   kind: ZoneKind;
   view: RefObject<View | null>;
   rect?: Rect;
