@@ -36,6 +36,11 @@ export function hideToast(): void {
   useToast.setState({ toast: null });
 }
 
+/** Spares a toast with details: a list of skipped files must not go before it has been read. */
+export function hideBriefToast(): void {
+  if (!useToast.getState().toast?.details?.length) hideToast();
+}
+
 /** Tells the person why something did not happen. Cancelled work needs no telling. */
 export function showError(error: unknown): void {
   if (error instanceof Cancelled) return;
@@ -49,8 +54,8 @@ export function ToastHost(): ReactElement {
   const { width, textScale } = useLayout();
   const bottom = useSafeAreaInsets().bottom + (width < LOW_FROM_WIDTH * textScale ? 84 : 20);
   useEffect(() => {
-    if (!toast || toast.details?.length) return;
-    const timer = setTimeout(hideToast, SHOWN_MS);
+    if (!toast) return;
+    const timer = setTimeout(hideBriefToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
   // The status region is always there, because screen readers announce only changes to one that they know.

@@ -1,7 +1,7 @@
 import type { NavigationAction, NavigationState } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { hideToast } from './Toast';
+import { hideBriefToast, hideToast } from './Toast';
 
 interface ScreenListeners {
   state(event: { data: { state: NavigationState } }): void;
@@ -16,7 +16,7 @@ export function useToastsPerScreen(): ScreenListeners {
   const depth = useRef(0);
   return {
     state({ data: { state } }) {
-      if (state.index > depth.current) hideToast();
+      if (state.index > depth.current) hideBriefToast();
       depth.current = state.index;
     },
     beforeRemove({ data: { action } }) {
