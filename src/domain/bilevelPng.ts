@@ -1,3 +1,5 @@
+import { buf as crc32 } from 'crc-32';
+
 import { joinBytes } from './bytes';
 import { PNG_SIGNATURE_BYTES, pngChunksOf } from './pngChunks';
 
@@ -21,15 +23,6 @@ export function packRows(rgba: ArrayLike<number>, width: number, packed: Uint8Ar
   }
 }
 
-function checksumOf(bytes: Uint8Array): number {
-  let crc = ~0;
-  for (const byte of bytes) {
-    crc ^= byte;
-    for (let bit = 0; bit < 8; bit++) crc = (crc >>> 1) ^ (crc & 1 ? 0xedb88320 : 0);
-  }
-  return ~crc;
-}
-
 /** `grayPng` holds the packed rows of a picture that is `width` pixels wide. */
 export function asBilevelPng(grayPng: Uint8Array, width: number): Uint8Array {
   const chunks = pngChunksOf(grayPng).filter(({ type }) => ['IHDR', 'IDAT', 'IEND'].includes(type));
@@ -40,9 +33,6 @@ export function asBilevelPng(grayPng: Uint8Array, width: number): Uint8Array {
     throw new Error('The picture was not encoded as grey');
   header.setUint32(widthAt, width);
   header.setUint8(depthAt, 1);
-  header.setInt32(
-    checksumAt,
-    checksumOf(png.subarray(PNG_SIGNATURE_BYTES + 4, PNG_SIGNATURE_BYTES + checksumAt)),
-  );
+  header.setInt32(checksumAt, crc32(png.subarray(PNG_SIGNATURE_BYTES + 4, PNG_SIGNATURE_BYTES + checksumAt)));
   return png;
 }
