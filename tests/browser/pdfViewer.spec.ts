@@ -16,7 +16,8 @@ const open = async (app, pages) => {
 const engineFrame = (page) => page.frames().find((frame) => frame.url().includes('engine'));
 
 test('a PDF opens at the width of the screen, follows a finger and glides on', async ({ app, page }) => {
-  await expect(page.locator('iframe')).toHaveCount(0);
+  // The engine is there before anything needs it.
+  await expect(page.locator('iframe')).toHaveCount(1);
   const { pdf, viewer } = await open(app, 3);
   await expect(viewer.indicator).toHaveText('1 of 3');
   const start = await viewer.restingBox(1);

@@ -9,6 +9,7 @@ import { showError } from '@/components/overlay/Toast';
 import { Screen } from '@/components/Screen';
 import { messageOf, Refusal } from '@/domain/errors';
 import { becomeOnlyInstance } from '@/platform/singleInstance';
+import { startEngine } from '@/services/engine';
 import { getLibrary, openLibrary } from '@/services/library';
 import { loadLibraryView } from '@/services/libraryView';
 import { loadSettings } from '@/services/settings';
@@ -34,6 +35,13 @@ async function start(setStage: (stage: Stage) => void): Promise<void> {
   }
 }
 
+async function finishStarting(): Promise<void> {
+  await Promise.all([getLibrary().tidy(), tidyTransfers()])
+    .catch(showError)
+    // Last, because tidying deletes files that Android's WebView would hold open.
+    .then(startEngine);
+}
+
 /** Shows its children once the library is open and the settings are read, so that no layout flips after launch. */
 export function StartUp({ children }: { children: ReactNode }): ReactElement {
   const [stage, setStage] = useState<Stage>({ name: 'starting' });
@@ -41,10 +49,7 @@ export function StartUp({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => {
     if (stage.name !== 'starting') hideSplashScreen();
     if (stage.name !== 'ready') return;
-    const timer = setTimeout(
-      () => Promise.all([getLibrary().tidy(), tidyTransfers()]).catch(showError),
-      TIDY_AFTER_MS,
-    );
+    const timer = setTimeout(finishStarting, TIDY_AFTER_MS);
     return () => clearTimeout(timer);
   }, [stage]);
 

@@ -23,7 +23,7 @@ import { asRunningJob } from './runningJobs';
 
 export type { Priority, RenderRequest } from '@/engine/protocol';
 
-/** The page that the host keeps loaded. There is none until the first call, nor after a death until the next. */
+/** The page that the host keeps loaded. There is none until it is started, nor after a death until the next call. */
 export const useEngine = create<{ connection: EngineConnection | null }>(() => ({ connection: null }));
 
 let starts = 0;
@@ -34,6 +34,11 @@ function engine(): EngineConnection {
   const connection = new EngineConnection(++starts, files, () => useEngine.setState({ connection: null }));
   useEngine.setState({ connection });
   return connection;
+}
+
+/** Loading the page takes several times as long as opening a document, so it is done before one is tapped. */
+export function startEngine(): void {
+  engine();
 }
 
 /** Throws a Refusal with the reason when the file needs a password or is damaged. The file is not kept open. */
