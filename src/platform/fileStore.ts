@@ -12,6 +12,8 @@ export interface FileStore {
   sizeOf(path: string): Promise<number | null>;
   /** Fewer than `length` bytes come back only at the end of the file. */
   read(path: string, offset: number, length: number): Promise<Uint8Array>;
+  /** The same range for the engine, encoded by the platform: in script that would hold up the interface. */
+  readBase64(path: string, offset: number, length: number): Promise<string>;
   create(path: string): Promise<FileWriter>;
   copy(fromPath: string, toPath: string): Promise<void>;
   /** Also removes an unfinished write to the path. A missing file is no error. */

@@ -1,4 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
+import { readAsStringAsync } from 'expo-file-system/legacy';
 
 import type { FileStore } from './fileStore';
 import { createWriter, deleteIfPresent, fileAt, readRange, UNFINISHED } from './localFile';
@@ -10,6 +11,9 @@ export const files: FileStore = {
     return file.exists ? file.size : null;
   },
   read: async (path, offset, length) => readRange(fileAt(path), offset, length),
+  // The newer interface encodes only whole files.
+  readBase64: (path, position, length) =>
+    readAsStringAsync(fileAt(path).uri, { encoding: 'base64', position, length }),
   create: async (path) => createWriter(fileAt(path)),
   async copy(fromPath, toPath) {
     const draft = fileAt(toPath + UNFINISHED);

@@ -18,6 +18,19 @@ async function open(path: string): Promise<File> {
   return (await directory.getFileHandle(name)).getFile();
 }
 
+async function rangeOf(path: string, offset: number, length: number): Promise<Blob> {
+  return (await open(path)).slice(offset, offset + length);
+}
+
+function base64Of(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result).split(',')[1] ?? '');
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
 function ignoreMissing(error: unknown): null {
   if (error instanceof DOMException && error.name === 'NotFoundError') return null;
   throw error;
@@ -35,9 +48,8 @@ export const files: FileStore = {
   },
   // The browser shows an unfinished write as an empty file.
   sizeOf: (path) => open(path).then((file) => file.size || null, ignoreMissing),
-  async read(path, offset, length) {
-    return new Uint8Array(await (await open(path)).slice(offset, offset + length).arrayBuffer());
-  },
+  read: async (...range) => new Uint8Array(await (await rangeOf(...range)).arrayBuffer()),
+  readBase64: async (...range) => base64Of(await rangeOf(...range)),
   async create(path) {
     const stream = await createWritable(path);
     return {

@@ -32,6 +32,15 @@ const fileStore = {
     },
     expected: [6, 'bcd', 'ef', ''],
   },
+  'reads a range as base64 on one line, and fails for a missing file': {
+    async run({ files }) {
+      await writeFile(files, 'encoded/a', new Uint8Array(100).fill(255).fill(251, 96));
+      const read = (offset, length) => files.readBase64('encoded/a', offset, length);
+      const isMissed = await fails(files.readBase64('encoded/b', 0, 1));
+      return [await read(0, 90), await read(95, 99), await read(100, 1), isMissed];
+    },
+    expected: ['/'.repeat(120), '//v7+/s=', '', true],
+  },
   'shows a file only once it is whole': {
     async run({ files }) {
       const look = async () => [await files.sizeOf('whole/a'), await files.list('whole')];

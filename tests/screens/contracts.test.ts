@@ -21,6 +21,7 @@ import { disk, diskFiles, File, freshDisk, removeDisk } from '../support/expoFil
 import { heldObjects } from '../support/expoImages';
 
 jest.mock('expo-file-system', () => jest.requireActual('../support/expoFileSystem'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('../support/expoFileSystem'));
 jest.mock('expo-image', () => jest.requireActual('../support/expoImages'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('../support/expoImages'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));

@@ -120,6 +120,12 @@ export class File extends Entry {
   }
 }
 
+/** Of expo-file-system/legacy. Android reads the whole file unless it is given both ends of the range. */
+export async function readAsStringAsync(uri, { encoding = 'utf8', position, length }) {
+  const range = position === undefined || length === undefined ? [] : [position, position + length];
+  return fs.readFileSync(new File(uri).path).toString(encoding, ...range);
+}
+
 export const Paths = {
   get document() {
     return new Directory(pathToFileURL(disk.root).href, 'Documents');

@@ -30,6 +30,10 @@ export class MemoryFiles {
     return this.bytesOf(path).slice(offset, offset + length);
   }
 
+  async readBase64(...range) {
+    return Buffer.from(await this.read(...range)).toString('base64');
+  }
+
   async create(path) {
     this.faults.beforeWrite();
     const chunks = [];

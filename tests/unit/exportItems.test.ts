@@ -15,6 +15,7 @@ import { quietTask, TestLibrary } from '../support/testLibrary';
 import { unzipped } from '../support/unzip';
 
 jest.mock('expo-file-system', () => jest.requireActual('../support/expoFileSystem'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('../support/expoFileSystem'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 let home;

@@ -14,6 +14,7 @@ import { clearPickedFiles, pickFiles } from '@/platform/picker';
 import { disk, diskFiles, freshDisk, removeDisk } from '../support/expoFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('../support/expoFileSystem'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('../support/expoFileSystem'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }));
 jest.mock('expo-image-manipulator', () => ({

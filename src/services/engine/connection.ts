@@ -1,5 +1,3 @@
-import { fromByteArray } from 'base64-js';
-
 import { Refusal } from '@/domain/errors';
 import { type CallOptions, Channel, type EngineCalls, type HostCalls } from '@/engine/protocol';
 import type { EngineLink } from '@/platform/enginePage';
@@ -40,7 +38,7 @@ export class EngineConnection implements EngineLink {
           if (size === null) throw new Refusal('The file is missing');
           return size;
         },
-        read: async ({ path, offset, length }) => fromByteArray(await files.read(path, offset, length)),
+        read: ({ path, offset, length }) => files.readBase64(path, offset, length),
         ...jobHandlers,
       },
     );
