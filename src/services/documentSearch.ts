@@ -3,6 +3,7 @@ import type { PlanPage } from '@/domain/editPlan';
 import { stopIfCancelled } from '@/domain/task';
 import type { FoldedText } from '@/domain/textFolding';
 import { countMatches, searchableTextOf } from '@/domain/textSearch';
+import { workingAhead } from '@/domain/workingAhead';
 
 import { runsOf } from './pageText';
 
@@ -56,22 +57,13 @@ export async function searchPages(
 ): Promise<void> {
   const hits: PageHits[] = [];
   const totals = { matchCount: 0, pagesSearched: 0, hasText: false };
-  const inFlight: Promise<FoldedText>[] = [];
-  const ask = (page: PlanPage | undefined): void => {
-    if (!page) return;
-    const text = textOf(page, edits, signal);
-    // Its failure is met in its turn, or never when an earlier page has failed.
-    text.catch(() => undefined);
-    inFlight.push(text);
-  };
+  const reading = workingAhead(pages, PAGES_IN_FLIGHT - 1, (page) => textOf(page, edits, signal));
   let [reportedAt, gaveWayAt] = [Date.now(), Date.now()];
 
   try {
-    pages.slice(0, PAGES_IN_FLIGHT).forEach(ask);
-    for (const [index, page] of pages.entries()) {
-      const text = (await inFlight.shift()) as FoldedText;
+    for (const [index, page, coming] of reading) {
+      const text = await coming;
       stopIfCancelled(signal);
-      ask(pages[index + PAGES_IN_FLIGHT]);
       const count = countMatches(text, pattern);
       if (count > 0) hits.push({ page, pageNumber: index + 1, text, firstMatch: totals.matchCount });
       totals.matchCount += count;
@@ -83,7 +75,7 @@ export async function searchPages(
         report({ ...totals, hits: [...hits] });
         reportedAt = Date.now();
       }
-      if (Date.now() - gaveWayAt >= GIVE_WAY_EVERY_MS && inFlight.length > 0) {
+      if (Date.now() - gaveWayAt >= GIVE_WAY_EVERY_MS && totals.pagesSearched < pages.length) {
         await new Promise((resume) => setTimeout(resume));
         gaveWayAt = Date.now();
       }

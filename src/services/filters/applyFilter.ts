@@ -5,6 +5,7 @@ import { countOf, formatNumber } from '@/domain/format';
 import type { Rotation } from '@/domain/pageGeometry';
 import { requireWorkableSize } from '@/domain/pdfLimits';
 import { stopIfCancelled, type Task } from '@/domain/task';
+import { workingAhead } from '@/domain/workingAhead';
 import { writeFile } from '@/platform/fileStore';
 import { loadSkia } from '@/platform/skia';
 
@@ -16,6 +17,8 @@ import { paintPicture, pictureExtensionOf } from './painting';
 
 /** What a full page of text comes to. */
 const BYTES_PER_PIXEL = { jpg: 0.15, png: 0.02 };
+/** The engine draws these while Skia filters the page before them. */
+const PAGES_AHEAD = 2;
 
 interface Drawing {
   request: RenderRequest;
@@ -90,9 +93,12 @@ export async function applyFilter(
   const paths = drawings.map(({ picture }) => picture.path);
   await library.withNewFiles(paths, estimatedBytes, async () => {
     const skia = await loadSkia();
-    for (const [index, { request, picture }] of drawings.entries()) {
+    const contents = workingAhead(drawings, PAGES_AHEAD, ({ request }) =>
+      renderPageAsJpeg(request, { signal }),
+    );
+    for (const [index, { picture }, content] of contents) {
       report(index / drawings.length, `Page ${formatNumber(index + 1)} of ${formatNumber(drawings.length)}`);
-      const bytes = paintPicture(skia, await renderPageAsJpeg(request, { signal }), filter);
+      const bytes = paintPicture(skia, await content, filter);
       inputBytes += bytes.length;
       requireWorkableSize(inputBytes);
       await writeFile(library.files, picture.path, bytes);

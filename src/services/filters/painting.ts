@@ -41,6 +41,8 @@ function filtered(skia: SkiaModule, hold: Hold, content: Uint8Array, filter: Fil
   const surface = hold(Skia.Surface.Make(image.width(), image.height()));
   const paint = hold(Skia.Paint());
   paint.setColorFilter(hold(Skia.ColorFilter.MakeMatrix(colorMatrixOf(filter))));
+  // The page is opaque, so there is nothing to blend it with.
+  paint.setBlendMode(skia.BlendMode.Src);
   surface.getCanvas().drawImage(image, 0, 0, paint);
   return surface;
 }
