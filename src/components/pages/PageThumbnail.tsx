@@ -4,7 +4,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import type { Annotation } from '@/domain/annotations';
 import type { PlanPage } from '@/domain/editPlan';
-import { type Size, viewSize } from '@/domain/pageGeometry';
+import { rotated, type Size, viewSize } from '@/domain/pageGeometry';
 import { useEditState } from '@/services/editing';
 
 import { Icon } from '../Icon';
@@ -34,15 +34,18 @@ function OpenDocumentPage(props: Omit<PageThumbnailProps, 'annotations'>): React
 function FittedPage({ page, box, annotations }: Required<PageThumbnailProps>): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
-  const drawn = useSmallPicture(page, Math.max(box.width, box.height) * PixelRatio.get());
+  const drawn = useSmallPicture(page.source, Math.max(box.width, box.height) * PixelRatio.get());
   const picture = drawn === 'failed' ? undefined : drawn;
   const shape = picture ? viewSize(picture.geometry) : USUAL_PAGE;
-  const scale = Math.min(box.width / shape.width, box.height / shape.height);
+  const turned = picture ? viewSize(rotated(picture.geometry, page.rotation)) : shape;
+  const scale = Math.min(box.width / turned.width, box.height / turned.height);
+  // The view turns, so that a rotated page shows at once and is not drawn again.
+  const transform = [{ rotate: `${page.rotation}deg` }];
   const size = { width: shape.width * scale, height: shape.height * scale };
   const own = annotations.filter(({ pageId }) => pageId === page.id);
   return (
     <View aria-hidden style={[styles.centred, styles.box, box]}>
-      <View style={[styles.centred, styles.page, picture && styles.paper, size]}>
+      <View style={[styles.centred, styles.page, picture && [styles.paper, { transform }], size]}>
         {drawn === 'failed' && <Icon name="file-alert-outline" color={theme.secondaryText} size={28} />}
         {picture?.uri !== undefined && (
           // No cache: pictures of a document must not reach the disk.

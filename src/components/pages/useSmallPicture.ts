@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { BoundedCache } from '@/domain/BoundedCache';
 import { isStored, type PageSource, type PlanPage } from '@/domain/editPlan';
 import { Cancelled } from '@/domain/errors';
-import { type PageGeometry, rotated, type Rotation, viewSize, withLongSide } from '@/domain/pageGeometry';
+import { type PageGeometry, viewSize, withLongSide } from '@/domain/pageGeometry';
 import { measurePage, renderPage } from '@/services/engine';
 
 /** Pictures are drawn in steps of this many pixels, so that dragging a panel wider redraws them seldom. */
@@ -11,7 +11,6 @@ const SIZE_STEP = 128;
 const MAX_CACHED_CHARACTERS = 12e6;
 
 interface SmallPicture {
-  /** With the page's extra rotation. */
   geometry: PageGeometry;
   /** A blank page has none. */
   uri?: string;
@@ -23,22 +22,19 @@ interface Drawn extends Required<SmallPicture> {
 
 const cache = new BoundedCache<Drawn>(MAX_CACHED_CHARACTERS, ({ uri }) => uri.length);
 
-async function draw(
-  source: PageSource,
-  rotation: Rotation,
-  longSide: number,
-  signal: AbortSignal,
-): Promise<Drawn> {
+async function draw(source: PageSource, longSide: number, signal: AbortSignal): Promise<Drawn> {
   const options = { signal, priority: 'nearby' } as const;
-  const geometry = rotated(await measurePage(source, options), rotation);
+  const geometry = await measurePage(source, options);
   const size = withLongSide(viewSize(geometry), longSide);
-  return { geometry, longSide, uri: await renderPage({ ...source, rotation, size }, options) };
+  return { geometry, longSide, uri: await renderPage({ ...source, rotation: 0, size }, options) };
 }
 
 /** The whole page, at least `pixels` on its longer side once that has been drawn. Undefined until there is one. */
-export function useSmallPicture(page: PlanPage, pixels: number): SmallPicture | 'failed' | undefined {
-  const { source, rotation } = page;
-  const key = JSON.stringify([source, rotation]);
+export function useSmallPicture(
+  source: PlanPage['source'],
+  pixels: number,
+): SmallPicture | 'failed' | undefined {
+  const key = JSON.stringify(source);
   const longSide = Math.max(1, Math.ceil(pixels / SIZE_STEP)) * SIZE_STEP;
   const [held, setHeld] = useState<{ key: string; picture?: Drawn | 'failed' }>(() => ({
     key,
@@ -49,7 +45,7 @@ export function useSmallPicture(page: PlanPage, pixels: number): SmallPicture | 
   const sharpen = useEffectEvent((signal: AbortSignal) => {
     const { picture } = held;
     if (!isStored(source) || (typeof picture === 'object' && picture.longSide >= longSide)) return;
-    draw(source, rotation, longSide, signal).then(
+    draw(source, longSide, signal).then(
       (drawn) => {
         cache.set(key, drawn);
         if (!signal.aborted) setHeld({ key, picture: drawn });
@@ -65,5 +61,5 @@ export function useSmallPicture(page: PlanPage, pixels: number): SmallPicture | 
     return () => work.abort();
   }, [key, longSide]);
 
-  return isStored(source) ? held.picture : { geometry: rotated(source.blank, rotation) };
+  return isStored(source) ? held.picture : { geometry: source.blank };
 }
