@@ -26,7 +26,7 @@ const PAGE_OPTIONS = [
 
 export function FiltersScreen({ navigation, route }: ScreenProps<'Filters'>): ReactElement {
   const styles = useStyles();
-  const { width, height, isNarrow, rowDirection } = useLayout();
+  const { width, height, isNarrow, rowDirection, textScale } = useLayout();
   // Only Apply changes the plan while this screen shows, and then it closes.
   const [{ pages }] = useState(() => getEditSession().plan);
   const [filter, setFilter] = useState<Filter>({ name: 'Grayscale', threshold: THRESHOLD.usual });
@@ -41,6 +41,10 @@ export function FiltersScreen({ navigation, route }: ScreenProps<'Filters'>): Re
   const chosenPages = isAllPages ? pages : pages.slice(pageIndex, pageIndex + 1);
   const changedCount = chosenPages.filter((each) => appliesTo(filter, each)).length;
   const isStacked = isNarrow || width < height;
+  // The card's height is fixed, so that the chips stay under the finger when the slider appears.
+  const below = isNarrow
+    ? ({ height: 500 * textScale, maxHeight: '70%' } as const)
+    : ({ height: 440 * textScale, maxHeight: '60%' } as const);
 
   const apply = (): void => {
     setApplying(true);
@@ -62,7 +66,7 @@ export function FiltersScreen({ navigation, route }: ScreenProps<'Filters'>): Re
     <Screen>
       <Header title="Filters" onBack={() => navigation.goBack()} />
       <View style={[styles.body, { flexDirection: isStacked ? 'column-reverse' : rowDirection }]}>
-        <View style={[styles.card, isStacked ? styles.below : styles.beside, isNarrow && styles.tall]}>
+        <View style={[styles.card, isStacked ? below : styles.beside]}>
           <ScrollView contentContainerStyle={styles.controls}>
             <Choice
               label="Filter"
@@ -105,9 +109,6 @@ const useStyles = themedStyles((theme) => ({
   body: { flex: 1, padding: 10, gap: 10 },
   card: { borderRadius: RADIUS.card, backgroundColor: theme.card, boxShadow: SHADOW.card },
   beside: { width: 320 },
-  // Its height is fixed, so that the chips stay under the finger when the slider appears.
-  below: { height: 440, maxHeight: '60%' },
-  tall: { height: 500, maxHeight: '70%' },
   controls: { padding: 16, gap: 16 },
   apply: { minHeight: 48, margin: 16, marginTop: 8 },
 }));
