@@ -6,6 +6,9 @@ import type { KeyHandler } from './keyPress';
 
 const FOCUSABLE = 'input, textarea, [tabindex="0"]:not([aria-disabled="true"])';
 
+// A swipe that scrolls nothing would otherwise be the browser's Back or Reload.
+document.documentElement.style.overscrollBehavior = 'none';
+
 /** On the web a view's ref is its element. */
 function elementOf(view: View | null | undefined): HTMLElement | null {
   return view as unknown as HTMLElement | null;

@@ -166,3 +166,10 @@ for (const [width, height] of [
     });
   }
 }
+
+test("a sideways swipe is not taken for the browser's Back", async ({ app, page }) => {
+  await app.finger.swipe({ x: 420, y: 250 }, { x: 1100, y: 250 });
+  // The browser goes back only when its animation has ended.
+  await page.waitForTimeout(1000);
+  expect(page.url()).toBe(`${app.origin}/`);
+});
