@@ -1,16 +1,16 @@
-import { PDFName } from 'pdf-lib';
+import { PDFDocument, PDFName } from 'pdf-lib';
 import { PNG } from 'pngjs';
 
 import { expect, test } from '../support/app';
 import { expectAccessible } from '../support/axe';
-import { quadrantPng } from '../support/imageFixtures';
+import { BLUE, GREEN, quadrantPng, RED, YELLOW } from '../support/imageFixtures';
 import { dragged, numbered, scroller, scrollTopOf } from '../support/libraryScreen';
 import { Organizer } from '../support/organizer';
 import { shapesIn, wordsIn, wordsPdf } from '../support/pageOrder';
 import { pictureDifference, popplerPicture } from '../support/pdfJudges';
 import { damageOf, holdsText } from '../support/pdfReaders';
 import { Viewer } from '../support/pdfViewer';
-import { importAll, storedFiles, upload } from '../support/transfers';
+import { coloursAt, importAll, QUARTERS, storedFiles, upload } from '../support/transfers';
 
 async function organize(app, pdf) {
   await importAll(app, [upload('a.pdf', pdf)]);
@@ -25,6 +25,23 @@ test('9: deleting the only page is blocked', async ({ app, page }) => {
   await expect(organizer.cells).toHaveCount(1);
   await expect(app.button('Undo')).toBeDisabled();
   await expectAccessible(page);
+});
+
+test('a thumbnail turns with its page, stays in its card, and is not drawn again', async ({ app, page }) => {
+  const pdf = await PDFDocument.create();
+  pdf.addPage([200, 400]).drawImage(await pdf.embedPng(quadrantPng()), { width: 200, height: 400 });
+  const organizer = await organize(app, await pdf.save());
+  const picture = organizer.cell(1).locator('img');
+  const drawn = await picture.getAttribute('src');
+  await organizer.select(1);
+  await app.button('Rotate right').tap();
+  await expect
+    .poll(async () => coloursAt(page, await picture.boundingBox(), QUARTERS))
+    .toEqual([BLUE, RED, YELLOW, GREEN]);
+  const { width, height } = await picture.boundingBox();
+  expect(width / height).toBeCloseTo(2, 1);
+  expect(width).toBeLessThan((await organizer.cell(1).boundingBox()).width);
+  expect(await picture.getAttribute('src')).toBe(drawn);
 });
 
 test('pages are dragged, moved by key, turned, duplicated and deleted, with Undo and Redo', async ({
