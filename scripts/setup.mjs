@@ -11,7 +11,8 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== lockHash) {
   rmSync(STAMP, { force: true });
   writeFileSync(STAMP, lockHash);
 }
-// Skia's install script puts its native binaries in place, and npm can be set to skip such scripts.
+// npm can be set to skip install scripts. Ours applies patches/, and Skia's puts its native binaries in place.
+execSync('npm run --silent postinstall', { stdio: 'inherit' });
 const SKIA = 'node_modules/@shopify/react-native-skia';
 if (!existsSync(`${SKIA}/libs/android`))
   execSync(`node ${SKIA}/scripts/install-libs.js`, { stdio: 'inherit' });

@@ -31,6 +31,8 @@ const ANDROID_FAILURES: [RegExp, LoadFailure][] = [
   [/ERR_NAME_/, 'unknownHost'],
   [/TIMED_OUT/, 'timeout'],
   [/_URL_SCHEME/, 'otherScheme'],
+  // From patches/react-native-webview.
+  [/^Download refused/, 'download'],
 ];
 
 function failureOf({ code, description }: WebViewError): LoadFailure {

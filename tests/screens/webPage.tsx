@@ -35,6 +35,7 @@ const ERRORS = {
   unknownHost: [-1003, -2, 'net::ERR_NAME_NOT_RESOLVED'],
   disconnected: [-1009, -2, 'net::ERR_INTERNET_DISCONNECTED'],
   certificate: [-1202, 3, 'SSL error: The certificate authority is not trusted'],
+  download: [undefined, -1, 'Download refused'],
 };
 
 /** The props of the views that show a webpage, and of those that show none. */
@@ -77,6 +78,8 @@ export async function fail(kind, url = loadedAddress()) {
   await emit('onLoadingFinish', { url });
   await emit('onLoadingError', { url, code, description });
 }
+
+export const offerFile = (url) => (isIos ? emit('onFileDownload') : fail('download', url));
 
 export async function enter(typed) {
   fireEvent.changeText(screen.getByLabelText('Web address'), typed);

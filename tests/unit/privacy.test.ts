@@ -73,6 +73,17 @@ test('plain http is for web content only, as far as each platform can say so', (
   expect(android.manifest.manifest.application[0].$['android:usesCleartextTraffic']).toBe('true');
 });
 
+test("Android's WebView, as installed, refuses downloads and follows only https unasked", () => {
+  const source = (name) =>
+    read(`node_modules/react-native-webview/android/src/main/java/com/reactnativecommunity/webview/${name}`);
+  const lastListener = source('RNCWebViewManagerImpl.kt').split('setDownloadListener').at(-1);
+  expect(lastListener).toContain('"Download refused"');
+  expect(lastListener).not.toContain('downloadFile');
+  expect(source('RNCWebViewClient.java')).toMatch(
+    /> SHOULD_OVERRIDE_URL_LOADING_TIMEOUT\) \{[^}]*return !url\.startsWith\("https:"\);/,
+  );
+});
+
 test("no dependency is a reporting service, and the app's own code makes no request", () => {
   const reporting =
     /analytics|sentry|firebase|crashlytics|bugsnag|amplitude|mixpanel|posthog|@segment\/|datadog|appcenter|code-?push|expo-(updates|insights|notifications|observe|dev-client)$/;

@@ -1,5 +1,4 @@
 // Runs in a webpage before its own scripts do.
-import { OPEN_REQUEST } from '@/domain/pageMessages';
 
 /** Allows all that a page normally may, except plain http. */
 const ENCRYPTED_ONLY =
@@ -23,18 +22,11 @@ function refuseFileControls(event: Event): void {
   if (event.composedPath().some(isFileControl)) event.preventDefault();
 }
 
-/**
- * Android follows a link when the app takes over 250 ms to refuse it. Here it is stopped first, and the app is
- * then asked. A form is left alone: the policy sends an https page's forms over https.
- */
-function holdBackPlainLinks(event: NavigateEvent): void {
-  const { protocol, origin, href } = new URL(event.destination.url);
-  if (typeof event.downloadRequest === 'string') return event.preventDefault();
-  if (protocol !== 'http:' || origin === location.origin || event.formData) return;
-  event.preventDefault();
-  window.ReactNativeWebView?.postMessage(OPEN_REQUEST + href);
+/** The window hears no click of a link that a script has left outside the document. */
+function refuseDownloads(event: NavigateEvent): void {
+  if (typeof event.downloadRequest === 'string') event.preventDefault();
 }
 
-if (window === top && 'navigation' in window) navigation.addEventListener('navigate', holdBackPlainLinks);
+if (window === top && 'navigation' in window) navigation.addEventListener('navigate', refuseDownloads);
 addEventListener('click', refuseFileControls, true);
 if (location.protocol === 'https:') forbidPlainContent();

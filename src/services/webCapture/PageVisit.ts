@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 
 import { Refusal } from '@/domain/errors';
 import { LOAD_FAILURES, LOAD_LIMIT_SECONDS, type LoadFailure } from '@/domain/loadFailures';
-import { OPEN_REQUEST } from '@/domain/pageMessages';
 import { isSecure, secureFormOf, webAddressOf, withoutCredentials } from '@/domain/webAddress';
 import { isOffline } from '@/platform/network';
 import type { PageListener, PageRequest } from '@/platform/pageListener';
@@ -157,7 +156,6 @@ export class PageVisit implements PageListener {
 
   onMessage(message: string): void {
     if (typeof message !== 'string') return;
-    if (message.startsWith(OPEN_REQUEST)) return this.onNewWindow(message.slice(OPEN_REQUEST.length));
     // A page can post at any time, and so can its frames. Only the script that was run knows the token.
     if (this.capture && message.startsWith(this.capture.token))
       this.capture.resolve(message.slice(this.capture.token.length));
