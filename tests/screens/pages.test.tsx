@@ -19,6 +19,7 @@ import {
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 // The engine lives in a WebView, so the other tests judge what it draws and writes.
 jest.mock('@/services/engine', () => ({
+  startEngine() {},
   measurePage: () => new Promise(() => {}),
   inspectPdf: async () => ({ pageCount: 4 }),
   runJob: jest.fn(),

@@ -36,6 +36,7 @@ export async function performJob(name, input, inputs) {
  * `jest.mock('@/services/engine', () => require('../support/nodeEngine').nodeEngine)`, then set its `files`.
  */
 export const nodeEngine = {
+  startEngine() {},
   files: undefined,
   closePdf() {},
   readAhead: (file) => nodeEngine.runJob('prepareFile', file, [], { report() {} }),

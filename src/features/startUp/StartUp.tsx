@@ -36,10 +36,9 @@ async function start(setStage: (stage: Stage) => void): Promise<void> {
 }
 
 async function finishStarting(): Promise<void> {
-  await Promise.all([getLibrary().tidy(), tidyTransfers()])
-    .catch(showError)
-    // Last, because tidying deletes files that Android's WebView would hold open.
-    .then(startEngine);
+  await Promise.all([getLibrary().tidy(), tidyTransfers()]).catch(showError);
+  // Last, because tidying deletes files that Android's WebView would hold open.
+  startEngine();
 }
 
 /** Shows its children once the library is open and the settings are read, so that no layout flips after launch. */
