@@ -1,3 +1,4 @@
+import { dataAddressOf } from './dataAddress';
 import type { FileStore } from './fileStore';
 
 /** Chromium writes beside a file, under its name with this ending. */
@@ -22,15 +23,6 @@ async function rangeOf(path: string, offset: number, length: number): Promise<Bl
   return (await open(path)).slice(offset, offset + length);
 }
 
-function base64Of(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result).split(',')[1] ?? '');
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
-}
-
 function ignoreMissing(error: unknown): null {
   if (error instanceof DOMException && error.name === 'NotFoundError') return null;
   throw error;
@@ -49,7 +41,7 @@ export const files: FileStore = {
   // The browser shows an unfinished write as an empty file.
   sizeOf: (path) => open(path).then((file) => file.size || null, ignoreMissing),
   read: async (...range) => new Uint8Array(await (await rangeOf(...range)).arrayBuffer()),
-  readBase64: async (...range) => base64Of(await rangeOf(...range)),
+  readBase64: async (...range) => (await dataAddressOf(await rangeOf(...range))).split(',')[1] ?? '',
   async create(path) {
     const stream = await createWritable(path);
     return {

@@ -1,15 +1,7 @@
 import { MAX_CAPTURE_LENGTH } from '@/domain/webSnapshot';
+import { dataAddressOf } from '@/platform/dataAddress';
 
 const READ_LIMIT_MS = 15_000;
-
-function dataAddressOf(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result as string);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
-}
 
 /** Empty when it is no address. */
 export function absolute(address: string, base: string): string {
